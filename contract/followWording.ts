@@ -8,6 +8,7 @@ interface FollowWording {
   buttonLabel: string;
 }
 
+/** Spanish and Portuguese are model-translated. */
 export const FOLLOW_WORDING: Record<Language, FollowWording> = {
   en: {
     opening: handle =>

@@ -9,6 +9,7 @@ export * from './fields';
 export * from './followWording';
 export * from './insights';
 export * from './limits';
+export * from './outcomeWording';
 export * from './placeholders';
 export * from './realtime';
 export * from './text';
