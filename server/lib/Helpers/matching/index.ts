@@ -1,0 +1,8 @@
+export {findNearMiss} from './nearMiss';
+export {
+  type CommentText,
+  compileTrigger,
+  containsTrigger,
+  readComment,
+  type Trigger,
+} from './trigger';

@@ -1,0 +1,3 @@
+/** A global Unicode pattern that matches any of the alternatives. */
+export const anyOf = (...alternatives: string[]): RegExp =>
+  new RegExp(alternatives.join('|'), 'gu');
