@@ -1,0 +1,34 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, Text, type TextProps} from 'react-native';
+import {type ColorName, TYPE, useColors} from '../../styles/theme';
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof TYPE;
+  color?: ColorName;
+  bold?: boolean;
+  /** `auto` follows the text's own direction: for comments and messages. */
+  align?: 'left' | 'center' | 'right' | 'auto';
+}
+
+export const AppText = ({
+  variant = 'body',
+  color = 'text',
+  bold = false,
+  align = 'left',
+  style,
+  ...props
+}: AppTextProps): ReactElement => (
+  <Text
+    {...props}
+    style={[
+      TYPE[variant],
+      {color: useColors()[color], textAlign: align},
+      bold && styles.bold,
+      style,
+    ]}
+  />
+);
+
+const styles = StyleSheet.create({
+  bold: {fontWeight: '600'},
+});

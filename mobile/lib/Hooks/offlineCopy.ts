@@ -1,0 +1,87 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
+import {hashKey, type InfiniteData} from '@tanstack/react-query';
+import type {
+  PersistedClient,
+  PersistQueryClientProviderProps,
+} from '@tanstack/react-query-persist-client';
+import {version} from '../../package.json';
+import {queryKeys} from './queryKeys';
+
+/** What the tabs show. The rest is read from Meta, or is of no use offline. */
+export const OFFLINE_KEYS = [
+  queryKeys.about,
+  queryKeys.me,
+  queryKeys.accounts,
+  queryKeys.automations,
+  queryKeys.waitingList,
+  queryKeys.events({}),
+];
+
+const OFFLINE_HASHES = new Set(OFFLINE_KEYS.map(hashKey));
+const PAGES_KEPT = 2;
+
+const storage = createAsyncStorage('offline-copy');
+
+const isPaged = (data: unknown): data is InfiniteData<unknown> =>
+  typeof data === 'object' && data !== null && 'pages' in data;
+
+const bounded = (data: unknown): unknown =>
+  isPaged(data)
+    ? {
+        pages: data.pages.slice(0, PAGES_KEPT),
+        pageParams: data.pageParams.slice(0, PAGES_KEPT),
+      }
+    : data;
+
+/** Keeps the last good data of each query, marked to be fetched again. */
+const serialize = (client: PersistedClient): string =>
+  JSON.stringify({
+    ...client,
+    clientState: {
+      mutations: [],
+      queries: client.clientState.queries.map(({state, ...query}) => ({
+        ...query,
+        state: {
+          ...state,
+          data: bounded(state.data),
+          status: 'success',
+          error: null,
+          isInvalidated: true,
+        },
+      })),
+    },
+  } satisfies PersistedClient);
+
+export interface OfflineCopy {
+  persistOptions: PersistQueryClientProviderProps['persistOptions'];
+  erase(): Promise<void>;
+}
+
+export const createOfflineCopy = (): OfflineCopy => {
+  // Writes are throttled, so one may still be due after the copy is erased.
+  let erased = false;
+  const persister = createAsyncStoragePersister({
+    serialize,
+    storage: {
+      getItem: key => storage.getItem(key),
+      setItem: (key, value) => erased || storage.setItem(key, value),
+      removeItem: key => storage.removeItem(key),
+    },
+  });
+  return {
+    persistOptions: {
+      persister,
+      maxAge: Infinity,
+      buster: version,
+      dehydrateOptions: {
+        shouldDehydrateQuery: ({queryHash, state}) =>
+          state.data !== undefined && OFFLINE_HASHES.has(queryHash),
+      },
+    },
+    erase: async () => {
+      erased = true;
+      await persister.removeClient();
+    },
+  };
+};

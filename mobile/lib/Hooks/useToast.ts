@@ -1,0 +1,12 @@
+import {createContext} from 'react';
+import {useProvided} from './useProvided';
+
+export interface Toaster {
+  show(text: string): void;
+  showError(error: unknown): void;
+  dismiss(): void;
+}
+
+export const ToasterContext = createContext<Toaster | null>(null);
+
+export const useToast = (): Toaster => useProvided(ToasterContext);

@@ -1,0 +1,2 @@
+// Model-translated from the English.
+export {common} from './common';
