@@ -37,7 +37,7 @@ const signed = (platform: Platform, payload: unknown): SignedPost => {
 
 export const signedWebhook = (
   platform: Platform,
-  entries: object[],
+  entries: unknown[],
 ): SignedPost =>
   signed(platform, {
     object: platform === 'instagram' ? 'instagram' : 'page',

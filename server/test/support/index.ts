@@ -4,7 +4,7 @@ import {type RigOptions, startRig} from './rig';
 export {ERRORS} from '../../dev/meta';
 export {DAY, HOUR, MINUTE, SECOND, toIso} from '../../lib/Helpers/time';
 export {Api, ok} from './api';
-export {onTestEnd} from './cleanup';
+export {onTestEnd, temporaryFolder} from './cleanup';
 export {answerConsent, returnFromLogin} from './consent';
 export {eventually} from './eventually';
 export {ManualClock} from './manualClock';

@@ -1,6 +1,5 @@
 import {randomBytes} from 'node:crypto';
-import {mkdtempSync, rmSync} from 'node:fs';
-import {tmpdir} from 'node:os';
+import {existsSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 import {startMailbox} from '../../dev/mailbox';
 import {type Quirks, startMetaStandIn} from '../../dev/meta';
@@ -9,7 +8,7 @@ import {createSandboxReceipts} from '../../dev/sandboxReceipts';
 import {systemClock} from '../../lib/Compat/clock';
 import type {Adapters} from '../../types/adapters';
 import {Api} from './api';
-import {onTestEnd} from './cleanup';
+import {onTestEnd, temporaryFolder} from './cleanup';
 import {ManualClock} from './manualClock';
 import {signIn} from './seller';
 import {
@@ -32,12 +31,6 @@ export interface RigOptions {
   /** It runs on real time, so wait with `eventually` in place of the clock. */
   built?: boolean;
 }
-
-const temporaryDatabase = () => {
-  const folder = mkdtempSync(path.join(tmpdir(), 'replywren-'));
-  onTestEnd(() => rmSync(folder, {recursive: true, force: true}));
-  return path.join(folder, 'replywren.db');
-};
 
 /** The real server among its stand-ins. It all stops when the test ends. */
 export const startRig = async (options: RigOptions = {}) => {
@@ -62,7 +55,9 @@ export const startRig = async (options: RigOptions = {}) => {
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   const databasePath =
-    built || database === 'file' ? temporaryDatabase() : ':memory:';
+    built || database === 'file'
+      ? path.join(temporaryFolder(), 'replywren.db')
+      : ':memory:';
   const settings: Environment = {
     ...meta.settings,
     PUBLIC_URL: url,
@@ -115,6 +110,13 @@ export const startRig = async (options: RigOptions = {}) => {
     clock,
     settings,
     databasePath,
+    /** The database's files as they lie on disk. */
+    storedBytes: () =>
+      Buffer.concat(
+        [databasePath, `${databasePath}-wal`]
+          .filter(file => existsSync(file))
+          .map(file => readFileSync(file)),
+      ),
     /** Every line that the server has logged. */
     logs,
     api: new Api(url),

@@ -44,6 +44,12 @@ export class Shop {
     };
   }
 
+  /** The fields of an automation that tells this price for the shop's post. */
+  pricedAt(price: string) {
+    const postDetails = [{postId: this.post.id, price, link: null}];
+    return {message: 'It is {price}', postDetails};
+  }
+
   automate(fields?: Partial<AutomationFields>) {
     return ok(this.api.post<Automation>('/automations', this.draft(fields)));
   }

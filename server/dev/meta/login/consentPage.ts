@@ -34,7 +34,7 @@ const TEMPLATE = `<!doctype html>
   button[value=allow] { border-color: #1d4ed8; background: #1d4ed8; color: #fff }
   button:active { opacity: .7 }
 </style>
-<header>A local stand-in for {{platformName}}. Nothing reaches Meta.</header>
+<header>A stand-in for {{platformName}}. Nothing reaches Meta.</header>
 <main>
 {{#problem}}
   <h1>This page isn’t available</h1>
