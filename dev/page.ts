@@ -1,0 +1,68 @@
+import path from 'node:path';
+import {
+  API_PATH,
+  CONTROL_PATH,
+  META_PATH,
+} from '@replywren/contract/dev/playground';
+import {
+  build,
+  type CommonServerOptions,
+  createServer,
+  preview,
+  type ProxyOptions,
+} from 'vite';
+import type {DevServer} from '../server/dev/main';
+
+/** Serves the playground and the app's page, and resolves once it listens. */
+export type PageServer = (
+  options: CommonServerOptions,
+) => Promise<{close(): Promise<void>}>;
+
+const configFile = path.join(__dirname, '../mobile/dev/web/vite.config.mts');
+
+const mountedAt = (
+  prefix: string,
+  target: string,
+): Record<string, ProxyOptions> => ({
+  [`${prefix}/`]: {target, rewrite: url => url.slice(prefix.length)},
+});
+
+/** The server sends no CORS headers, so a browser must find it on the page's origin. */
+export const proxyTo = ({
+  server,
+  meta,
+  control,
+}: DevServer['origins']): Record<string, ProxyOptions> => ({
+  ...mountedAt(API_PATH, server),
+  ...mountedAt(META_PATH, meta),
+  '/socket.io/': {target: server, ws: true},
+  [`${CONTROL_PATH}/`]: {target: control, ws: true},
+});
+
+/** From the source, with hot reloading. */
+export const livePage =
+  (cacheDir: string): PageServer =>
+  async server =>
+    (
+      await createServer({configFile, cacheDir, server, clearScreen: false})
+    ).listen();
+
+/** Bundles in production mode, for `builtPage`. */
+export const buildPage = async (outDir: string): Promise<void> => {
+  await build({
+    configFile,
+    logLevel: 'warn',
+    build: {outDir, emptyOutDir: true},
+  });
+};
+
+export const builtPage =
+  (outDir: string): PageServer =>
+  options =>
+    preview({
+      configFile: false,
+      appType: 'mpa',
+      logLevel: 'silent',
+      build: {outDir},
+      preview: options,
+    });

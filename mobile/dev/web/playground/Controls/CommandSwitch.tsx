@@ -1,0 +1,32 @@
+import type {Command} from '@replywren/contract/dev/playground';
+import {useCommand} from '../control';
+import styles from './controls.module.css';
+
+interface CommandSwitchProps {
+  label: string;
+  hint?: string;
+  on: boolean;
+  commandFor: (on: boolean) => Command;
+}
+
+/** It moves when the scene does, so it never shows a state that was refused. */
+export const CommandSwitch = ({
+  label,
+  hint,
+  on,
+  commandFor,
+}: CommandSwitchProps): React.JSX.Element => {
+  const {mutate} = useCommand();
+  return (
+    <button
+      role="switch"
+      aria-checked={on}
+      className={styles.switch}
+      onClick={() => mutate(commandFor(!on))}>
+      <span>
+        {label}
+        {hint && <small>{hint}</small>}
+      </span>
+    </button>
+  );
+};

@@ -1,0 +1,39 @@
+.playground {
+  display: grid;
+  grid-template: 'guide' 'phone' 720px 'stage' / 100%;
+  gap: 15px 20px;
+  max-width: 1600px;
+  margin: auto;
+  padding: 15px 10px;
+}
+
+.stage {
+  display: grid;
+  grid-area: stage;
+  grid-auto-rows: 560px;
+  grid-template-columns: repeat(auto-fit, minmax(250px, 1fr));
+  gap: 15px;
+}
+
+.waiting {
+  place-self: center;
+  color: var(--muted);
+}
+
+@media (width >= 760px) {
+  .playground {
+    grid-template: 'phone guide' auto 'phone stage' minmax(0, 1fr) / 380px 1fr;
+    padding-inline: 20px;
+  }
+}
+
+/* From here all three panels fit beside the phone, and only they scroll. */
+@media (width >= 1220px) {
+  .playground {
+    height: clamp(620px, 100vh, 900px);
+  }
+
+  .stage {
+    grid-auto-rows: 100%;
+  }
+}
