@@ -1,0 +1,18 @@
+import type {ReactElement, ReactNode} from 'react';
+import {AppText} from '../../Controls/AppText';
+import {ChipRow} from '../../Controls/ChipRow';
+
+interface ShortcutsProps {
+  label: string;
+  children: ReactNode;
+}
+
+/** Chips under a text box that write into it. */
+export const Shortcuts = ({label, children}: ShortcutsProps): ReactElement => (
+  <ChipRow>
+    <AppText variant="small" color="muted" aria-hidden>
+      {label}
+    </AppText>
+    {children}
+  </ChipRow>
+);
