@@ -6,7 +6,8 @@ export const API_ERRORS = {
   billing_unavailable: [400, "Buying isn't available yet"],
   too_many_accounts: [400, 'You have reached the limit of connected accounts'],
   too_many_automations: [400, 'You have reached the limit of automations'],
-  unauthorized: [401, 'Sign in again'],
+  unauthorized: [401, 'The session or signature is not valid'],
+  forbidden: [403, 'The verify token is wrong'],
   not_found: [404, 'Not found'],
   account_taken: [
     409,

@@ -1,0 +1,95 @@
+import type {Database as Connection} from 'better-sqlite3';
+
+/** A transaction takes no more writes after this long, so that others get a turn. */
+const TRANSACTION_BUDGET_MS = 25;
+
+interface Write {
+  work: () => unknown;
+  resolve: (result: never) => void;
+  reject: (error: unknown) => void;
+}
+
+export interface GroupCommit {
+  /**
+   * Runs `work` atomically and resolves once it is on disk. The writes of one
+   * event-loop turn share a commit, those asked for during it included.
+   */
+  write<Result>(work: () => Result): Promise<Result>;
+  /** From inside a write: runs `effect` if and when that write is committed. */
+  afterCommit(effect: () => void): void;
+  /** From inside a write: runs `undo` if that write is rolled back. */
+  onRollback(undo: () => void): void;
+}
+
+export const createGroupCommit = (connection: Connection): GroupCommit => {
+  let waiting: Write[] = [];
+  let taken = 0;
+  let effects: (() => void)[] = [];
+  const undos: (() => void)[] = [];
+
+  const undoFrom = (index: number): void =>
+    undos.splice(index).forEach(undo => undo());
+
+  // Inside a transaction, better-sqlite3 makes this a savepoint.
+  const atomically = connection.transaction((work: Write['work']) => work());
+
+  const runWrite = ({work, resolve, reject}: Write): void => {
+    const effectsBefore = effects.length;
+    const undosBefore = undos.length;
+    try {
+      const result = atomically(work);
+      effects.push(() => resolve(result as never));
+    } catch (error) {
+      // A full disk makes SQLite give up the whole transaction.
+      if (!connection.inTransaction) {
+        throw error;
+      }
+      effects.length = effectsBefore;
+      undoFrom(undosBefore);
+      reject(error);
+    }
+  };
+
+  const runWaiting = connection.transaction(() => {
+    const deadline = performance.now() + TRANSACTION_BUDGET_MS;
+    for (const write of waiting) {
+      taken += 1;
+      runWrite(write);
+      if (performance.now() > deadline) {
+        break;
+      }
+    }
+  });
+
+  const commit = (): void => {
+    taken = 0;
+    undos.length = 0;
+    try {
+      runWaiting.immediate();
+    } catch (error) {
+      undoFrom(0);
+      taken = waiting.length;
+      effects = waiting.map(
+        ({reject}) =>
+          () =>
+            reject(error),
+      );
+    }
+    waiting = waiting.slice(taken);
+    if (waiting.length > 0) {
+      setImmediate(commit);
+    }
+    effects.splice(0).forEach(effect => effect());
+  };
+
+  return {
+    write: work =>
+      new Promise((resolve, reject) => {
+        if (waiting.push({work, resolve, reject}) === 1) {
+          setImmediate(commit);
+        }
+      }),
+    afterCommit: effect => effects.push(effect),
+    onRollback: undo => undos.push(undo),
+  };
+};
