@@ -1,0 +1,178 @@
+import type {ListedComment} from '../../../types/platform';
+import type {AccountRecord} from '../../../types/records';
+import {REPLY_WINDOW} from '../../Helpers/reach';
+import {MINUTE, toWholeSecond} from '../../Helpers/time';
+import {findAccount} from '../../Store/accounts';
+import {findPostNotes, notePost} from '../../Store/posts';
+import {findUnchangedConnection} from '../accounts/accountState';
+import {callPlatform} from '../accounts/platformCalls';
+import {activeRules} from '../automations/rules';
+import type {Context} from '../context';
+import {takeComment} from './comments';
+import {handAnswersAmong} from './handAnswers';
+import {awaitsPost, bindNextPosts, listNewPosts} from './nextPost';
+import {
+  findWatchedPosts,
+  readComments,
+  type Reader,
+  type WatchedPost,
+  withCommentCount,
+} from './watchedPosts';
+
+/** A comment can show in Meta's list a while after its own time. */
+const OVERLAP = 10 * MINUTE;
+/** A new reply can hide under an old comment. This many old ones are searched. */
+const MOST_OLD_COMMENTS = 500;
+/** Each older chosen post costs a call, so one sweep takes this many, in turn. */
+const OLDER_POSTS_PER_SWEEP = 25;
+
+/** What one account's sweeps remember from one to the next. */
+export interface SweepMemory {
+  restUntil: number;
+  nextOlderPost: number;
+}
+
+/** Ends the reading of one post, or with `restUntil` set, of the account. */
+class ReadingEnded extends Error {}
+
+const readerFor =
+  (context: Context, account: AccountRecord, memory: SweepMemory): Reader =>
+  async call => {
+    const {clock, activity, settings} = context;
+    const current = findUnchangedConnection(context, account);
+    if (
+      !current ||
+      activity.signal.aborted ||
+      clock.now() < Math.max(memory.restUntil, current.heldUntil)
+    ) {
+      throw new ReadingEnded();
+    }
+    const result = await callPlatform(context, account, call);
+    const isThrottled = !result.ok && result.fault === 'throttled';
+    memory.restUntil =
+      clock.now() + (result.restMs ?? (isThrottled ? settings.sweepMs : 0));
+    if (!result.ok) {
+      throw new ReadingEnded();
+    }
+    return result.value;
+  };
+
+const unlessReadingEnds = (work: Promise<void>): Promise<void> =>
+  work.catch(error => {
+    if (!(error instanceof ReadingEnded)) {
+      throw error;
+    }
+  });
+
+/** Only automations that were already watching when the comment was made may answer it. */
+const takeMissedComment = (
+  context: Context,
+  used: AccountRecord,
+  comment: ListedComment,
+): void => {
+  const account = findUnchangedConnection(context, used);
+  if (account) {
+    const rules = activeRules(context, account.id).filter(
+      ({automation}) => automation.watchingSince <= comment.createdAt,
+    );
+    takeComment(context, account, comment, rules);
+  }
+};
+
+const sweepPost = async (
+  context: Context,
+  account: AccountRecord,
+  read: Reader,
+  post: WatchedPost,
+): Promise<void> => {
+  const {db, clock} = context;
+  const {commentCount} = post;
+  const notes = findPostNotes(db, account.id, post.id);
+  if (commentCount === (notes.commentCount ?? 0)) {
+    return;
+  }
+  const readAt = clock.now();
+  const watchedSince = Math.min(
+    ...activeRules(context, account.id).map(
+      ({automation}) => automation.watchingSince,
+    ),
+  );
+  const earliest = Math.max(
+    readAt - REPLY_WINDOW,
+    account.connectedAt,
+    watchedSince,
+  );
+  const lastReadAt = Math.max(earliest, notes.readAt ?? 0);
+  const expected =
+    notes.commentCount === null ? 0 : (commentCount ?? 0) - notes.commentCount;
+
+  const comments = await readComments(read, post, soFar => {
+    const old = soFar.filter(
+      ({createdAt}) => createdAt < lastReadAt - OVERLAP,
+    ).length;
+    const fresh = soFar.filter(
+      ({createdAt}) => createdAt >= toWholeSecond(lastReadAt),
+    ).length;
+    return old > (fresh >= expected ? 0 : MOST_OLD_COMMENTS);
+  });
+  const isAnsweredByHand = handAnswersAmong(context, account, comments);
+  const missed = comments
+    .filter(
+      comment => comment.createdAt >= earliest && !isAnsweredByHand(comment),
+    )
+    .reverse()
+    .sort((a, b) => a.createdAt - b.createdAt);
+
+  await Promise.all(
+    missed.map(comment =>
+      db.write(() => takeMissedComment(context, account, comment)),
+    ),
+  );
+  await db.write(
+    () =>
+      findUnchangedConnection(context, account) &&
+      notePost(db, account.id, post.id, {commentCount, readAt}),
+  );
+};
+
+const sweep = async (
+  context: Context,
+  account: AccountRecord,
+  memory: SweepMemory,
+): Promise<void> => {
+  const read = readerFor(context, account, memory);
+  const recent = await read(listNewPosts(context, account.id));
+  if (awaitsPost(context, account.id, null)) {
+    await context.db.write(() => bindNextPosts(context, account.id, recent));
+  }
+  const {listed, unlisted} = findWatchedPosts(
+    context,
+    account.id,
+    activeRules(context, account.id),
+    recent,
+  );
+  for (const post of listed) {
+    await unlessReadingEnds(sweepPost(context, account, read, post));
+  }
+  const start =
+    memory.nextOlderPost < unlisted.length ? memory.nextOlderPost : 0;
+  memory.nextOlderPost = start + OLDER_POSTS_PER_SWEEP;
+  for (const older of unlisted.slice(start, memory.nextOlderPost)) {
+    const post = await withCommentCount(read, older);
+    if (post) {
+      await unlessReadingEnds(sweepPost(context, account, read, post));
+    }
+  }
+};
+
+/** Some comments never fire a webhook, so the watched posts are read for them. */
+export const sweepAccount = async (
+  context: Context,
+  id: string,
+  memory: SweepMemory,
+): Promise<void> => {
+  const account = findAccount(context.db, id);
+  if (account && activeRules(context, id).length > 0) {
+    await unlessReadingEnds(sweep(context, account, memory));
+  }
+};
