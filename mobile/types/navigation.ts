@@ -1,10 +1,17 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {ConnectionError} from '@replywren/contract';
+
+/** What a platform's login hands back: a ticket to redeem, or why there is none. */
+export interface LoginReturn {
+  ticket?: string;
+  error?: ConnectionError;
+}
 
 export type TabParams = {
   Automations: undefined;
   Activity: undefined;
-  Accounts: undefined;
+  Accounts: LoginReturn | undefined;
   Settings: undefined;
 };
 

@@ -18,8 +18,10 @@ export interface Formats {
   day(time: string): string;
   /** "Jan 7, 2027, 4:05 PM" */
   dateTime(time: string): string;
-  /** "5 min", "2 h" or "3 days" */
+  /** "5 min", "2 h" or "3 days", rounded down */
   duration(minutes: number): string;
+  /** A duration to the nearest hour, for an estimate */
+  roughly(minutes: number): string;
   /** "2 min ago", or the day once a week has passed */
   ago(time: string, now?: number): string;
 }
@@ -42,6 +44,8 @@ export const createFormats = (language: Language, t: TFunction): Formats => {
   return {
     day,
     duration,
+    roughly: minutes =>
+      duration(minutes < minutesInHour ? minutes : minutes + minutesInHour / 2),
     number: value => t('number', {value}),
     dateTime: time => format(parseISO(time), 'PPp', {locale}),
     ago: (time, now = Date.now()) => {

@@ -6,6 +6,7 @@ import type {
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
 import {version} from '../../package.json';
+import {firstPageOnly} from '../Helpers/eventPages';
 import {queryKeys} from './queryKeys';
 
 /** What the tabs show. The rest is read from Meta, or is of no use offline. */
@@ -14,25 +15,15 @@ export const OFFLINE_KEYS = [
   queryKeys.me,
   queryKeys.accounts,
   queryKeys.automations,
-  queryKeys.waitingList,
+  queryKeys.waitingRows,
+  queryKeys.waitingCounts,
   queryKeys.events({}),
 ];
 
 const OFFLINE_HASHES = new Set(OFFLINE_KEYS.map(hashKey));
-const PAGES_KEPT = 2;
-
-const storage = createAsyncStorage('offline-copy');
 
 const isPaged = (data: unknown): data is InfiniteData<unknown> =>
   typeof data === 'object' && data !== null && 'pages' in data;
-
-const bounded = (data: unknown): unknown =>
-  isPaged(data)
-    ? {
-        pages: data.pages.slice(0, PAGES_KEPT),
-        pageParams: data.pageParams.slice(0, PAGES_KEPT),
-      }
-    : data;
 
 /** Keeps the last good data of each query, marked to be fetched again. */
 const serialize = (client: PersistedClient): string =>
@@ -44,7 +35,7 @@ const serialize = (client: PersistedClient): string =>
         ...query,
         state: {
           ...state,
-          data: bounded(state.data),
+          data: isPaged(state.data) ? firstPageOnly(state.data) : state.data,
           status: 'success',
           error: null,
           isInvalidated: true,
@@ -59,6 +50,7 @@ export interface OfflineCopy {
 }
 
 export const createOfflineCopy = (): OfflineCopy => {
+  const storage = createAsyncStorage('offline-copy');
   // Writes are throttled, so one may still be due after the copy is erased.
   let erased = false;
   const persister = createAsyncStoragePersister({

@@ -3,7 +3,7 @@ import {useProvided} from './useProvided';
 
 export interface Toaster {
   show(text: string): void;
-  showError(error: unknown): void;
+  showError(error: Error): void;
   dismiss(): void;
 }
 

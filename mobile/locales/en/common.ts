@@ -13,6 +13,17 @@ export const common = {
   anyComment: 'Any comment',
   number: '{{value, number}}',
   platforms: {instagram: 'Instagram', facebook: 'Facebook Page'},
+  cannotOpen: "Couldn't open {{address}}",
+  tabs: {
+    automations: 'Automations',
+    activity: 'Activity',
+    accounts: 'Accounts',
+    settings: 'Settings',
+  },
+  legal: {
+    privacy: 'Privacy policy',
+    terms: 'Terms of use',
+  },
   offline: {
     title: 'Offline',
     text: 'This is your last saved copy.',
@@ -39,6 +50,7 @@ export const common = {
     too_many_automations:
       'You have reached the limit of automations. Delete one first.',
     unauthorized: 'You were signed out. Sign in again.',
+    forbidden: "That isn't allowed.",
     not_found: 'This no longer exists.',
     account_taken:
       'This account is connected to another Replywren user. Disconnect it there, or remove Replywren in its Instagram or Facebook settings, then try again.',

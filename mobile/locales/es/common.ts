@@ -14,6 +14,17 @@ export const common: typeof english = {
   anyComment: 'Cualquier comentario',
   number: '{{value, number}}',
   platforms: {instagram: 'Instagram', facebook: 'Página de Facebook'},
+  cannotOpen: 'No se pudo abrir {{address}}',
+  tabs: {
+    automations: 'Automatizar',
+    activity: 'Actividad',
+    accounts: 'Cuentas',
+    settings: 'Ajustes',
+  },
+  legal: {
+    privacy: 'Política de privacidad',
+    terms: 'Términos de uso',
+  },
   offline: {
     title: 'Sin conexión',
     text: 'Esta es tu última copia.',
@@ -39,6 +50,7 @@ export const common: typeof english = {
     too_many_automations:
       'Llegaste al límite de automatizaciones. Elimina una primero.',
     unauthorized: 'Tu sesión se cerró. Vuelve a iniciarla.',
+    forbidden: 'Eso no está permitido.',
     not_found: 'Esto ya no existe.',
     account_taken:
       'Esta cuenta está conectada a otro usuario de Replywren. Desconéctala allí, o quita Replywren en su configuración de Instagram o Facebook, y vuelve a intentarlo.',

@@ -14,6 +14,17 @@ export const common: typeof english = {
   anyComment: 'Qualquer comentário',
   number: '{{value, number}}',
   platforms: {instagram: 'Instagram', facebook: 'Página do Facebook'},
+  cannotOpen: 'Não foi possível abrir {{address}}',
+  tabs: {
+    automations: 'Automações',
+    activity: 'Atividade',
+    accounts: 'Contas',
+    settings: 'Ajustes',
+  },
+  legal: {
+    privacy: 'Política de privacidade',
+    terms: 'Termos de uso',
+  },
   offline: {
     title: 'Sem conexão',
     text: 'Esta é a sua última cópia.',
@@ -39,6 +50,7 @@ export const common: typeof english = {
     too_many_automations:
       'Você atingiu o limite de automações. Exclua uma primeiro.',
     unauthorized: 'Sua sessão foi encerrada. Entre de novo.',
+    forbidden: 'Isso não é permitido.',
     not_found: 'Isto não existe mais.',
     account_taken:
       'Esta conta está conectada a outro usuário do Replywren. Desconecte-a por lá, ou remova o Replywren nas configurações dela no Instagram ou no Facebook, e tente de novo.',

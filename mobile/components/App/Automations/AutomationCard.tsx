@@ -1,0 +1,122 @@
+import {useNavigation} from '@react-navigation/native';
+import {type Automation, displayHandle} from '@replywren/contract';
+import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Divider} from 'react-native-paper';
+import {useAccounts} from '../../../lib/Hooks/useAccounts';
+import {useSetActive} from '../../../lib/Hooks/useAutomations';
+import {useOnline} from '../../../lib/Hooks/useOnline';
+import {SPACE, TOUCH_TARGET} from '../../../styles/theme';
+import {AppText} from '../../Controls/AppText';
+import {Card} from '../../Controls/Card';
+import {Icon} from '../../Controls/Icon';
+import {IconButton} from '../../Controls/IconButton';
+import {Tag} from '../../Controls/Tag';
+import {Toggle} from '../../Controls/Toggle';
+import {Touchable} from '../../Controls/Touchable';
+
+interface AutomationCardProps {
+  automation: Automation;
+  onOpenMenu: (automation: Automation) => void;
+}
+
+export const AutomationCard = memo(
+  ({automation, onOpenMenu}: AutomationCardProps): ReactElement => {
+    const {id, name, accountId, anyComment, triggerWords, scope, postIds} =
+      automation;
+    const {t} = useTranslation(['automations', 'common']);
+    const navigation = useNavigation();
+    const online = useOnline();
+    const setActive = useSetActive(id);
+    const accounts = useAccounts().data;
+    const account = accounts?.find(candidate => candidate.id === accountId);
+    const disconnected = accounts !== undefined && !account;
+    const active = setActive.isPending
+      ? setActive.variables
+      : automation.active;
+
+    return (
+      <Card flush>
+        <Touchable
+          onPress={() => navigation.navigate('Editor', {automationId: id})}
+          style={styles.summary}>
+          <AppText variant="row" numberOfLines={2} style={styles.name}>
+            {name}
+          </AppText>
+          <View style={styles.words}>
+            {anyComment ? (
+              <Tag tint="neutral" label={t('common:anyComment')} />
+            ) : (
+              triggerWords.map(word => (
+                <Tag key={word} tint="info" label={word} />
+              ))
+            )}
+          </View>
+          <View style={styles.line}>
+            {accounts && (
+              <Icon
+                name={account?.platform ?? 'unlink'}
+                size={20}
+                color="textSecondary"
+              />
+            )}
+            <AppText
+              variant="small"
+              color="textSecondary"
+              numberOfLines={1}
+              style={styles.fill}>
+              {account && displayHandle(account.platform, account.name)}
+              {disconnected && t('disconnected')}
+            </AppText>
+            <AppText
+              variant="small"
+              color="muted"
+              align="right"
+              style={styles.scope}>
+              {t(`scope.${scope}`, {count: postIds.length})}
+            </AppText>
+          </View>
+        </Touchable>
+        <View style={styles.menuButton}>
+          <IconButton
+            icon="more"
+            color="muted"
+            label={t('menuFor', {name})}
+            onPress={() => onOpenMenu(automation)}
+          />
+        </View>
+        <Divider bold />
+        <View style={[styles.line, styles.foot]}>
+          <Toggle
+            label={t('toggle', {name})}
+            value={active}
+            onChange={value => setActive.mutate(value)}
+            disabled={!online || disconnected}
+          />
+          <AppText variant="small" bold color={active ? 'text' : 'muted'}>
+            {t(active ? 'active' : 'paused')}
+          </AppText>
+          <AppText
+            variant="small"
+            color="muted"
+            align="right"
+            style={styles.fill}>
+            {t('replies', {count: automation.repliesThisMonth})}
+          </AppText>
+        </View>
+      </Card>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  summary: {gap: SPACE.sm, padding: SPACE.md},
+  name: {marginRight: TOUCH_TARGET - SPACE.sm},
+  words: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs},
+  line: {flexDirection: 'row', alignItems: 'center', gap: SPACE.sm},
+  fill: {flex: 1},
+  scope: {maxWidth: '55%'},
+  menuButton: {position: 'absolute', top: SPACE.xs, right: SPACE.xs},
+  foot: {minHeight: 50, paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs},
+});

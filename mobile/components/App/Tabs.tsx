@@ -1,0 +1,72 @@
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useDeviceSync} from '../../lib/Hooks/useDeviceSync';
+import {useOutsideOpenings} from '../../lib/Hooks/useOutsideOpenings';
+import type {IconName} from '../../styles/icons';
+import {BAR_HEIGHT, TYPE, useColors} from '../../styles/theme';
+import type {TabParams} from '../../types/navigation';
+import {Icon} from '../Controls/Icon';
+import {AccountsScreen} from './Accounts/AccountsScreen';
+import {ActivityScreen} from './Activity/ActivityScreen';
+import {AutomationsScreen} from './Automations/AutomationsScreen';
+import {SettingsScreen} from './Settings/SettingsScreen';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const tab = (icon: IconName, title: string): BottomTabNavigationOptions => ({
+  title,
+  tabBarIcon: ({focused}) => (
+    <Icon name={icon} color={focused ? 'primary' : 'edge'} />
+  ),
+});
+
+/** The standing frame of the signed-in app. */
+export const Tabs = (): ReactElement => {
+  const {t} = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  useDeviceSync();
+  useOutsideOpenings();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: styles.label,
+        tabBarAllowFontScaling: false,
+        tabBarStyle: {height: BAR_HEIGHT + insets.bottom},
+      }}>
+      <Tab.Screen
+        name="Automations"
+        component={AutomationsScreen}
+        options={tab('bolt', t('tabs.automations'))}
+      />
+      <Tab.Screen
+        name="Activity"
+        component={ActivityScreen}
+        options={tab('send', t('tabs.activity'))}
+      />
+      <Tab.Screen
+        name="Accounts"
+        component={AccountsScreen}
+        options={tab('accounts', t('tabs.accounts'))}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={tab('settings', t('tabs.settings'))}
+      />
+    </Tab.Navigator>
+  );
+};
+
+const styles = StyleSheet.create({
+  label: TYPE.caption,
+});

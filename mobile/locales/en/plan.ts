@@ -1,0 +1,30 @@
+export const plan = {
+  title: 'Plan',
+  tiers: {
+    free: 'Free',
+    pro: 'Pro',
+    unlimited: 'Unlimited',
+  },
+  used_one: '{{count, number}} reply sent',
+  used_other: '{{count, number}} replies sent',
+  used_capped: '{{count, number}} of {{limit, number}} replies used',
+  resets: '{{tier}} plan · Resets on {{date}}',
+  current: 'Your plan',
+  limit: '{{limit, number}} replies a month',
+  noLimit: 'No monthly limit',
+  monthly: '{{price}} / month',
+  buy: 'Buy {{tier}}',
+  bought: "You're on {{tier}} now.",
+  cancelled: 'Purchase cancelled. Your plan is unchanged.',
+  storeFailed: "The store couldn't finish that. Your plan is unchanged.",
+  noPrices: "Couldn't get prices from the store.",
+  restore: 'Restore purchases',
+  nothingToRestore: 'There is no purchase to restore.',
+  renewal:
+    "Every plan has every feature, and only sent messages count. Subscriptions renew monthly until you cancel them in your phone's store.",
+  unavailable: {
+    title: "Buying isn't available yet",
+    text: 'Need more replies? Write to us at the address below.',
+  },
+  contact: 'Write to {{operator}}',
+};

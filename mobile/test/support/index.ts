@@ -1,0 +1,4 @@
+export * from './device';
+export * from './records';
+export * from './renderApp';
+export * from './testServer';
