@@ -1,5 +1,5 @@
 import {clearAllMockStorages} from '@react-native-async-storage/async-storage/jest';
-import {onlineManager} from '@tanstack/react-query';
+import {onlineManager, timeoutManager} from '@tanstack/react-query';
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {App} from '../../components/App/App';
 import type {AppServices} from '../../types/services';
@@ -14,6 +14,19 @@ interface Setting extends Partial<Data> {
 }
 
 const servers: {stop(): void}[] = [];
+
+// The cache's five-minute clean-up timers would keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout,
+  clearInterval,
+});
+
+beforeEach(() => {
+  // Answers come over a real socket, at moments that no `act` can enclose.
+  Object.assign(globalThis, {IS_REACT_ACT_ENVIRONMENT: false});
+});
 
 afterEach(() => {
   servers.splice(0).forEach(server => server.stop());
