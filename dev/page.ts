@@ -7,11 +7,14 @@ import {
 import {
   build,
   type CommonServerOptions,
+  createLogger,
   createServer,
+  type Logger,
   preview,
   type ProxyOptions,
 } from 'vite';
 import type {DevServer} from '../server/dev/main';
+import {errorCodeOf} from '../server/lib/Helpers/errors';
 
 /** Serves the playground and the app's page, and resolves once it listens. */
 export type PageServer = (
@@ -39,21 +42,41 @@ export const proxyTo = ({
   [`${CONTROL_PATH}/`]: {target: control, ws: true},
 });
 
+/** Every reload resets the page's sockets, which Vite would print as an error. */
+const quietLogger = (): Logger => {
+  const logger = createLogger('warn', {allowClearScreen: false});
+  return {
+    ...logger,
+    error: (message, options) => {
+      if (!['ECONNRESET', 'EPIPE'].includes(errorCodeOf(options?.error))) {
+        logger.error(message, options);
+      }
+    },
+  };
+};
+
 /** From the source, with hot reloading. */
 export const livePage =
   (cacheDir: string): PageServer =>
-  async server =>
-    (
-      await createServer({configFile, cacheDir, server, clearScreen: false})
-    ).listen();
+  async server => {
+    const customLogger = quietLogger();
+    const vite = await createServer({
+      configFile,
+      cacheDir,
+      server,
+      customLogger,
+    });
+    return vite.listen();
+  };
 
-/** Bundles in production mode, for `builtPage`. */
-export const buildPage = async (outDir: string): Promise<void> => {
+/** Bundles in production mode into that folder, and gives it back. */
+export const buildPage = async (outDir: string): Promise<string> => {
   await build({
     configFile,
     logLevel: 'warn',
     build: {outDir, emptyOutDir: true},
   });
+  return outDir;
 };
 
 export const builtPage =

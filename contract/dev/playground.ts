@@ -14,6 +14,9 @@ export const APP_PAGE_PATH = '/app.html';
 
 export const TEST_SELLER_EMAIL = 'nora@juniperclay.example';
 
+/** Where the app page keeps its session in `localStorage`. */
+export const SESSION_KEY = 'phone.sessionToken';
+
 export interface InboxMail {
   to: string;
   subject: string;

@@ -1,4 +1,5 @@
 import type {Language} from '@replywren/contract';
+import {SESSION_KEY} from '@replywren/contract/dev/playground';
 import type {PushPermission, Unsubscribe} from '../../types/services';
 import type {BillingOutcome} from '../localBilling';
 
@@ -26,7 +27,7 @@ const stored = <Value extends string>(
 
 /** What a phone's system would hold. The app page and the playground share it. */
 export const phoneState = {
-  sessionToken: stored<string>('phone.sessionToken', ''),
+  sessionToken: stored<string>(SESSION_KEY, ''),
   locale: stored<Language>('phone.locale', 'en'),
   billingOutcome: stored<BillingOutcome>('phone.billingOutcome', 'succeed'),
   permission: stored<PushPermission>('phone.permission', 'undecided'),

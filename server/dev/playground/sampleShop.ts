@@ -3,7 +3,7 @@ import path from 'node:path';
 import {DAY} from '../../lib/Helpers/time';
 import type {Account, MetaStandIn} from '../meta';
 
-const INSTAGRAM_NAME = 'juniper.clay';
+export const INSTAGRAM_NAME = 'juniper.clay';
 const PAGE_NAMES = ['Juniper Clay', 'Juniper Workshops'];
 
 /** In the order that they are posted. */

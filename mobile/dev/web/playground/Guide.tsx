@@ -33,8 +33,8 @@ const adviceFor = (progress: Progress): ReactNode => {
     case 'automate':
       return (
         <>
-          Open <b>Automations</b> and tap <b>New</b>. Type <b>price</b> as the
-          word, write any message, and <b>Save</b>.
+          Open <b>Automations</b> and tap <b>New automation</b>. Type{' '}
+          <b>price</b> as the word, write any message, and <b>Save</b>.
         </>
       );
     case 'comment':

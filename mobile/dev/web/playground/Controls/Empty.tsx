@@ -10,7 +10,7 @@ interface EmptyProps {
 
 export const Empty = ({icon, children}: EmptyProps): React.JSX.Element => (
   <div className={styles.empty}>
-    <FontAwesomeIcon icon={icon} size={24} color="currentColor" />
+    <FontAwesomeIcon icon={icon} size={24} color="var(--muted)" />
     <p>{children}</p>
   </div>
 );
