@@ -30,7 +30,7 @@ const infoStrings = (key: string) => {
 
 test('every file that the project and its assets name exists', () => {
   const paths = [
-    ...captures(project, /= (Replywren\/.+?);/g).map(file =>
+    ...captures(project, / = (Replywren\/.+?);/g).map(file =>
       inMobile('ios', file),
     ),
     ...captures(project, /\$REACT_NATIVE_PATH\/(.+?\.sh)/g).map(file =>

@@ -10,13 +10,15 @@ const SIGN = anyOf(...SIGN_VARIANTS.keys());
 const LETTER = anyOf(...LETTER_VARIANTS.keys());
 const KEYCAP_NUMBER = /(?:\d\ufe0f?\u20e3)+/gu;
 const PERSIAN_HALF_SPACE = /(?<=\p{scx=Arabic})\u200c+/gu;
-const HEBREW_ACRONYM_QUOTE = /(?<=[א-ת])"(?=[א-ת](?![א-ת]))/gu;
 
-// Joiners and tags inside an emoji stay: they make it another emoji.
 const IGNORED = anyOf(
+  // Joiners and tags inside an emoji stay: they make it another emoji.
   raw`(?!\u200d\p{ExtPict}|[\u{e0020}-\u{e007f}])\p{Default_Ignorable_Code_Point}`,
   raw`\p{Emoji_Modifier}`,
-  raw`\u0640`, // The tatweel only stretches an Arabic word.
+  // The tatweel only stretches an Arabic word.
+  raw`\u0640`,
+  // Hebrew marks foreign sounds and acronyms with quotes inside the word.
+  `(?<=[א-ת])(?:'|"(?=[א-ת](?![א-ת])))`,
 );
 
 // Normalising would turn ™ into letters, ㅋㅠ into a syllable, and the Thai and
@@ -52,7 +54,6 @@ export const fold = (text: string): string =>
         .replace(SIGN, sign => SIGN_VARIANTS.get(sign) ?? sign)
         .replace(KEYCAP_NUMBER, '-$&-')
         .replace(PERSIAN_HALF_SPACE, '-')
-        .replace(HEBREW_ACRONYM_QUOTE, "'")
         .replace(IGNORED, '')
         .replace(NORMALISABLE, run => run.normalize('NFKD'))
         .toLowerCase()

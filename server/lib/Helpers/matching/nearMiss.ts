@@ -1,6 +1,7 @@
 import {isWithin, LIMITS} from '@replywren/contract';
 import {distance} from 'fastest-levenshtein';
 import {withoutAddresses} from './addresses';
+import {fold} from './fold';
 import {anyOf} from './pattern';
 import {
   compileTrigger,
@@ -37,20 +38,10 @@ const wordsOf = (text: string): Span[] =>
       return {
         start: end - word.length,
         end,
-        letters: readComment(word).letters,
+        letters: fold(word),
       };
     });
   });
-
-/** Every run of `size` words. */
-const phrasesOf = (words: Span[], size: number): Span[] =>
-  words.slice(size - 1).map((_, index) =>
-    words.slice(index, index + size).reduce((phrase, word) => ({
-      start: phrase.start,
-      end: word.end,
-      letters: phrase.letters + word.letters,
-    })),
-  );
 
 const isStretched = (typed: string, wanted: string): boolean =>
   STRETCH.test(typed) &&
@@ -73,25 +64,42 @@ const isMistyped = (typed: string, wanted: string): boolean => {
   );
 };
 
-// Typos seldom hit the first letter, while other words often differ only there.
-const isNear = (typed: string, wanted: string): boolean =>
-  typed[0] === wanted[0] &&
-  wanted.length > 1 &&
-  (typed === wanted || isStretched(typed, wanted) || isMistyped(typed, wanted));
+/** The phrases that begin like `wanted`, each up to about its length. */
+const phrasesLike = (wanted: string, words: Span[]): Span[] => {
+  const phrases: Span[] = [];
+  let growing: Span[] = [];
+  for (const word of words) {
+    growing = growing
+      .filter(({letters}) => letters.length < wanted.length)
+      .map(({start, letters}) => ({
+        start,
+        end: word.end,
+        letters: letters + word.letters,
+      }));
+    // Typos seldom hit the first letter, while other words often differ only there.
+    if (word.letters[0] === wanted[0]) {
+      growing.push(word);
+    }
+    phrases.push(...growing);
+  }
+  return phrases;
+};
 
-/** The trigger misspelt, or spelt right with a space too few or too many. */
-const nearPhrases = (words: Span[], {spellings}: Trigger): Span[] => {
+const nearPhrases = (
+  text: string,
+  words: Span[],
+  {spellings}: Trigger,
+): string[] => {
   const wanted = spellings.join('');
-  const size = spellings.length;
-  return [
-    ...[...new Set([size, Math.max(size - 1, 1), 1])]
-      .flatMap(count => phrasesOf(words, count))
-      .filter(({letters}) => isNear(letters, wanted)),
-    ...phrasesOf(words, size + 1).filter(
-      ({letters}) =>
-        letters === wanted && wanted.length >= SHORTEST_WITH_A_TYPO,
-    ),
-  ];
+  return phrasesLike(wanted, words).flatMap(({start, end, letters}) => {
+    const phrase = text.slice(start, end);
+    // A space too many is already one slip, so the letters must then be right.
+    const isNear =
+      phrase.split(' ').length > spellings.length
+        ? letters === wanted && wanted.length >= SHORTEST_WITH_A_TYPO
+        : isStretched(letters, wanted) || isMistyped(letters, wanted);
+    return isNear ? [phrase] : [];
+  });
 };
 
 /**
@@ -107,8 +115,7 @@ export const findNearMiss = (
   const words = wordsOf(typed);
   const candidates = triggers
     .filter(trigger => !containsTrigger(comment, trigger))
-    .flatMap(trigger => nearPhrases(words, trigger))
-    .map(({start, end}) => typed.slice(start, end));
+    .flatMap(trigger => nearPhrases(typed, words, trigger));
 
   const wouldMatch = (phrase: string): boolean => {
     const trigger = isWithin(phrase, LIMITS.word) && compileTrigger(phrase);

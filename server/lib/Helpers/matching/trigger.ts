@@ -21,14 +21,19 @@ const WORD_END = '(?![^ <-])';
 const WORD_GAP = `(?:[${SEAMS}]|(?:<[^ -]{1,20})?[ -](?:[^ -]{1,20}>)??)`;
 
 const SEAM = new RegExp(`[${SEAMS}]`, 'u');
+const SEAM_WITHIN_HAN = /(?<=\p{sc=Han})-(?=\p{sc=Han})/gu;
 const TWO_HAN = /\p{sc=Han}.*\p{sc=Han}/u;
 const STARTS_WITH_HAN = /^\p{sc=Han}/u;
 const ENDS_WITH_HAN = /\p{sc=Han}$/u;
 const NEEDS_NO_SPACE = new RegExp(`^(?:${UNSPACED}|[가-힣])`, 'u');
 
-/** The comment may have a seam anywhere, and a space where the token has a seam. */
+/**
+ * The comment may have a seam anywhere, and a space where the token has a seam.
+ * Han characters match inside other words too, so they must stand together.
+ */
 const tokenPattern = (token: string): string =>
   token
+    .replace(SEAM_WITHIN_HAN, '')
     .split(SEAM)
     .map(part =>
       Array.from(part, character => character.replace(/[+*.]/, '\\$&')).join(

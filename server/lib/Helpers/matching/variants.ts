@@ -18,8 +18,7 @@ const allAs = (typed: string, plain: string): Variant[] =>
 
 /** Styles and signs that Unicode normalisation misses or takes apart wrongly. */
 export const SIGN_VARIANTS = new Map<string, string>([
-  // Font generators borrow ғ for the small capital F.
-  ...paired('ᴀʙᴄᴅᴇꜰғɢʜɪᴊᴋʟᴍɴᴏᴘꞯʀꜱᴛᴜᴠᴡʏᴢ', 'abcdeffghijklmnopqrstuvwyz'),
+  ...paired('ᴀʙᴄᴅᴇꜰɢʜɪᴊᴋʟᴍɴᴏᴘꞯǫʀꜱᴛᴜᴠᴡʏᴢ', 'abcdefghijklmnopqqrstuvwyz'),
   ...[...'Ⓐ⒜🄐🅐🅰'].flatMap(first => series(first, ALPHABET)),
   ...[...'⓵❶➀➊'].flatMap(first => series(first, ONE_TO_TEN)),
   ['⓿', '0'],
@@ -39,6 +38,8 @@ export const LETTER_VARIANTS = new Map<string, string>([
   ['œ', 'oe'],
   ['þ', 'th'],
   ['ς', 'σ'],
+  // Ukrainian і is often typed as Latin i, and small capitals borrow Kazakh ғ.
+  ...paired('іғ', 'if'),
   // Hebrew final forms
   ...paired('ךםןףץ', 'כמנפצ'),
   // Arabic, Persian and Urdu keyboards
