@@ -221,9 +221,7 @@ test('12. deleting the account signs out, and signing in again shows an empty ap
   await phone.openTab('Settings');
 
   await phone.tap('Delete account');
-  const confirm = phone
-    .find('dialog')
-    .getByRole('button', {name: 'Delete account'});
+  const confirm = phone.dialogButton('Delete account');
   await expect(confirm).toBeDisabled();
   await phone.field('Type DELETE to confirm').fill('DELETE');
   await confirm.click();

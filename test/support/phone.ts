@@ -15,6 +15,10 @@ export class Phone {
     return this.find('button', name);
   }
 
+  dialogButton(name: string) {
+    return this.find('dialog').getByRole('button', {name, exact: true});
+  }
+
   field(name: Name) {
     return this.find('textbox', name);
   }

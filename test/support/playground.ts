@@ -81,6 +81,10 @@ export class Playground {
     );
   }
 
+  /** Everything that the app has saved on the device, as one text. */
+  phoneStorage = async () =>
+    JSON.stringify(await this.page.context().storageState({indexedDB: true}));
+
   openTab(name: 'Mailbox' | 'Shop' | 'Phone') {
     return this.backstage.getByRole('link', {name}).click();
   }
