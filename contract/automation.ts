@@ -27,7 +27,7 @@ const listOf = (
   z.prefault(
     z
       .array(item)
-      .check(z.overwrite(withoutRepeats), z.maxLength(most, 'too_many')),
+      .check(z.maxLength(most, 'too_many'), z.overwrite(withoutRepeats)),
     [],
   );
 

@@ -10,7 +10,7 @@ import {
 import type {FieldProblem} from './errors';
 import {LIMITS} from './limits';
 import type {PlaceholderValues} from './placeholders';
-import {isWithin} from './text';
+import {countBytes, countCharacters, isWithin} from './text';
 
 type Field = keyof AutomationFields;
 type Problem = [path: [Field, ...(string | number)[]], problem: FieldProblem];
@@ -78,13 +78,21 @@ const filledProblems = (
 
 const lengthProblems = (draft: AutomationFields, sender: Sender): Problem[] => {
   const problems = filledProblems(draft, sender, {});
-  return problems.length > 0
-    ? problems
-    : draft.postDetails.flatMap((details, index): Problem[] =>
-        filledProblems(draft, sender, details).length > 0
-          ? [[['postDetails', index], 'too_long_with_details']]
-          : [],
-      );
+  if (problems.length > 0) {
+    return problems;
+  }
+  // Only their size matters, and thousands of posts have details of a few sizes.
+  const fitsBySize = new Map<string, boolean>();
+  return draft.postDetails.flatMap((details, index): Problem[] => {
+    const size = [details.price ?? '', details.link ?? '']
+      .map(text => [countCharacters(text), countBytes(text)])
+      .join();
+    const fits =
+      fitsBySize.get(size) ??
+      filledProblems(draft, sender, details).length === 0;
+    fitsBySize.set(size, fits);
+    return fits ? [] : [[['postDetails', index], 'too_long_with_details']];
+  });
 };
 
 /** Every rule that Save applies, in the editor and on the server alike. */
@@ -93,10 +101,14 @@ export const automationSchemaFor = (
 ): typeof automationFieldsSchema =>
   automationFieldsSchema.check(
     z.superRefine((draft, context) => {
-      const problems = [
-        ...missingFields(draft).map((field): Problem => [[field], 'required']),
-        ...lengthProblems(draft, sender),
-      ];
+      const problems = missingFields(draft).map((field): Problem => [
+        [field],
+        'required',
+      ]);
+      // A text that is too long as typed could be of any size, so it is not filled in.
+      if (!context.issues.some(({message}) => message === 'too_long')) {
+        problems.push(...lengthProblems(draft, sender));
+      }
       if (draft.requireFollow && sender.platform !== 'instagram') {
         problems.push([['requireFollow'], 'instagram_only']);
       }

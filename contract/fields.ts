@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import {LIMITS} from './limits';
-import {isWithin} from './text';
+import {isWithin, tidy} from './text';
 
 // React Native's URL accepts almost anything, so the pattern is spelled out.
 const HTTPS_LINK =
@@ -17,7 +17,7 @@ export const completeLink = (typed: string): string => {
 
 export const textField = (limit: number): z.ZodMiniString<string> =>
   z.string().check(
-    z.trim(),
+    z.overwrite(tidy),
     z.refine(text => isWithin(text, limit), 'too_long'),
   );
 

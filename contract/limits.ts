@@ -13,9 +13,11 @@ export const LIMITS = {
   price: 40,
   posts: 3000,
   pageSize: 100,
+  trialComment: 500,
   answersAtOnce: 1000,
   accountsPerUser: 100,
   automationsPerUser: 500,
+  postListBytesPerUser: 8_000_000,
 } as const;
 
 /** What Meta accepts in one message. */

@@ -6,8 +6,9 @@ export type PlaceholderValues = Partial<Record<Placeholder, string | null>>;
 // Phone keyboards add capitals and spaces, so `{ Price }` counts too.
 const PLACEHOLDER = /\{ *(name|price|link) *\}/gi;
 const NAME_OPENING_SENTENCE =
-  /(^|[.!?] +)([¡¿]?)@?\{ *name *\}([,:;!.]*) *(\p{Ll}(?!\S*[/.]\S))?/gimu;
-const NAME_BEFORE_PUNCTUATION = /,? *@?\{ *name *\}(?=[,.!?:;]|$)/gim;
+  /(^|[.!?] )([¡¿]?)@?\{ *name *\}([,，、،:;!！.]*)(?: [-–—](?= ))? *(\p{Ll}(?!\S*[/.]\S))?/gimu;
+const NAME_BEFORE_PUNCTUATION =
+  /[,，،]? ?@?\{ *name *\}(?=[,，،.。!！?？:;]|$)/gim;
 const NAME = / ?@?\{ *name *\}/gi;
 
 export const placeholdersIn = (text: string): Placeholder[] =>
@@ -46,7 +47,9 @@ export const fillPlaceholders = (
     return template;
   }
   const named = values.name && substitute(template, values);
-  return named && fits(named)
-    ? named
-    : substitute(leaveOutName(template), values);
+  if (named && fits(named)) {
+    return named;
+  }
+  const hasName = template.search(NAME) >= 0;
+  return substitute(hasName ? leaveOutName(template) : template, values);
 };

@@ -34,7 +34,7 @@ export const answerSchema = z.object({
 });
 
 export const trialSchema = z.object({
-  text: textField(8000),
+  text: textField(LIMITS.trialComment),
   draft: matchingFieldsSchema,
   /** The saved automation that the draft would replace. */
   automationId: z.optional(idField),
