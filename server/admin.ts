@@ -4,7 +4,7 @@ import {foldHandle, TIERS} from '@replywren/contract';
 import {assetPath} from './assets';
 import {type Database, openDatabase} from './lib/Compat/database';
 import {pendingMigrations} from './lib/Compat/migrations';
-import {exitWithError, OperatorError} from './lib/Helpers/errors';
+import {errorCodeOf, exitWithError, OperatorError} from './lib/Helpers/errors';
 import {DAY, toIso} from './lib/Helpers/time';
 import {forgetCommenter} from './lib/Services/erasure';
 import {findUserByEmail, setTier} from './lib/Store/users';
@@ -83,4 +83,10 @@ const main = async (): Promise<void> => {
   }
 };
 
-main().catch(exitWithError);
+main().catch(error =>
+  exitWithError(
+    errorCodeOf(error).startsWith('ERR_PARSE_ARGS')
+      ? new OperatorError(USAGE)
+      : error,
+  ),
+);

@@ -35,6 +35,9 @@ export const browserRoutes = (context: Context): Router => {
       limitClients(),
     )
     .use(pages.legal)
+    .get('/', (_request, response) =>
+      response.redirect(context.settings.publicUrl + LEGAL_PATHS.privacy),
+    )
     .get(
       '/connections/callback/:platform',
       async ({params, query}, response) => {

@@ -5,6 +5,7 @@ import type {SessionRecord} from '../../types/records';
 
 /** Clients send nothing but their token. */
 const MAX_INCOMING_BYTES = 4096;
+const SOCKETS_PER_USER = 20;
 
 export interface Sockets {
   attach(server: HttpServer): void;
@@ -32,9 +33,14 @@ export const createSockets = (
     socket.data = typeof token === 'string' && findSession(token);
     next(socket.data ? undefined : new Error('unauthorized'));
   });
-  io.on('connection', socket =>
-    socket.join([socket.data.userId, socket.data.digest]),
-  );
+  io.on('connection', socket => {
+    const {userId, digest} = socket.data as SessionRecord;
+    socket.join([userId, digest]);
+    const oldestFirst = [...(io.sockets.adapter.rooms.get(userId) ?? [])];
+    oldestFirst
+      .slice(0, -SOCKETS_PER_USER)
+      .forEach(id => io.in(id).disconnectSockets(true));
+  });
 
   return {
     attach: server => io.attach(server),

@@ -9,6 +9,8 @@ const LOCK_WAIT_MS = 1000;
 export interface Database extends GroupCommit {
   connection: Connection.Database;
   get<Row>(sql: string, ...values: unknown[]): Row | undefined;
+  /** For a query that always gives a row. */
+  one<Row>(sql: string, ...values: unknown[]): Row;
   all<Row>(sql: string, ...values: unknown[]): Row[];
   /** The first column of the first row. */
   value<Value>(sql: string, ...values: unknown[]): Value;
@@ -36,6 +38,7 @@ const connect = (
       PRAGMA synchronous = FULL;
       PRAGMA foreign_keys = ON;
       PRAGMA secure_delete = ON;
+      PRAGMA wal_autocheckpoint = 4000;
       PRAGMA temp_store = MEMORY;
       PRAGMA cache_size = -48000;
     `);
@@ -45,34 +48,64 @@ const connect = (
   }
 };
 
+interface Query {
+  statement: Connection.Statement<unknown[], unknown[]>;
+  toRow<Row>(cells: unknown[]): Row;
+}
+
+/** Rows are read as arrays and named here, which is far faster than the driver's objects. */
+const prepareQuery = (connection: Connection.Database, sql: string): Query => {
+  const statement = connection.prepare<unknown[], unknown[]>(sql).raw();
+  const names = statement.columns().map(({name}) => name);
+  const blank = Object.fromEntries<unknown>(names.map(name => [name, null]));
+  return {
+    statement,
+    toRow: <Row>(cells: unknown[]) => {
+      const row = {...blank};
+      names.forEach((name, index) => (row[name] = cells[index]));
+      return row as Row;
+    },
+  };
+};
+
 export const openDatabase = (
   path: string,
   options: Connection.Options = {},
 ): Database => {
   const connection = connect(path, options);
   const statements = new Map<string, Connection.Statement>();
+  const queries = new Map<string, Query>();
   const cache = new Map<string, unknown>();
   const commits = createGroupCommit(connection);
 
-  const prepared = <Row>(sql: string): Connection.Statement<unknown[], Row> =>
-    remembered(statements, sql, () => connection.prepare<unknown[], Row>(sql));
+  const query = (sql: string): Query =>
+    remembered(queries, sql, () => prepareQuery(connection, sql));
+
+  const get = <Row>(sql: string, ...values: unknown[]): Row => {
+    const {statement, toRow} = query(sql);
+    const cells = statement.get(...values);
+    return (cells && toRow(cells)) as Row;
+  };
 
   return {
     ...commits,
     connection,
-    get: <Row>(sql: string, ...values: unknown[]) =>
-      prepared<Row>(sql).get(...values),
-    all: <Row>(sql: string, ...values: unknown[]) =>
-      prepared<Row>(sql).all(...values),
+    get,
+    one: get,
+    all: <Row>(sql: string, ...values: unknown[]) => {
+      const {statement, toRow} = query(sql);
+      return statement.all(...values).map(toRow<Row>);
+    },
     value: <Value>(sql: string, ...values: unknown[]) =>
-      prepared(sql)
-        .pluck()
-        .get(...values) as Value,
+      query(sql).statement.get(...values)?.[0] as Value,
     column: <Value>(sql: string, ...values: unknown[]) =>
-      prepared<Value>(sql)
-        .pluck()
-        .all(...values),
-    run: (sql, ...values) => prepared(sql).run(...values),
+      query(sql)
+        .statement.all(...values)
+        .map(([cell]) => cell as Value),
+    run: (sql, ...values) =>
+      remembered(statements, sql, () => connection.prepare<unknown[]>(sql)).run(
+        ...values,
+      ),
     cached: (key, read) => remembered(cache, key, read),
     dropCache: () => {
       cache.clear();

@@ -19,6 +19,7 @@ import {
   listCommenterEventSeqs,
   listEventSeqs,
 } from '../Store/events';
+import {markForgotten} from '../Store/forgottenComments';
 import {deleteJobsOnChannel} from '../Store/outbox';
 import {deleteUserPacedSends} from '../Store/pacedSends';
 import {deletePostNotes} from '../Store/posts';
@@ -59,6 +60,7 @@ export const forgetCommenter = async (
   idOrHandle: string,
 ): Promise<number> => {
   const seqs = listCommenterEventSeqs(db, idOrHandle);
+  await db.write(() => markForgotten(db, seqs));
   await eraseEvents(db, seqs);
   db.scrub();
   return seqs.length;

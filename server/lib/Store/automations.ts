@@ -68,8 +68,16 @@ export const listAccountAutomations = (
     where(db, 'account_id', accountId),
   );
 
-export const countUserAutomations = (db: Database, userId: string): number =>
-  db.value('SELECT count(*) FROM automations WHERE user_id = ?', userId);
+export const measureUserAutomations = (
+  db: Database,
+  userId: string,
+): {count: number; postListBytes: number} =>
+  db.one(
+    `SELECT count(*) AS count,
+       total(octet_length(post_ids) + octet_length(post_details)) AS postListBytes
+     FROM automations WHERE user_id = ?`,
+    userId,
+  );
 
 export const saveAutomation = (
   db: Database,

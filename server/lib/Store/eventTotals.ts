@@ -1,6 +1,7 @@
 import type {Insights} from '@replywren/contract';
 import type {Database} from '../Compat/database';
 import {DAY} from '../Helpers/time';
+import {OTHERS_OF_USER} from './events';
 
 export interface TotalsRange {
   userId: string;
@@ -10,8 +11,8 @@ export interface TotalsRange {
 }
 
 const TOP = 5;
-const EVENTS = `events INDEXED BY events_by_user
-  WHERE user_id = @userId AND (@automationId IS NULL OR automation_id = @automationId)`;
+const EVENTS = `${OTHERS_OF_USER}
+  AND (@automationId IS NULL OR automation_id = @automationId)`;
 const SENT = `${EVENTS} AND status = 'sent' AND sent_at >= @since`;
 
 /** `day` counts from 0 at the start of the range. */
@@ -62,7 +63,7 @@ export const countResponses = (
   db: Database,
   range: TotalsRange,
 ): Insights['follows'] & Insights['clicks'] =>
-  db.get(
+  db.one(
     `SELECT count(prompted_at) AS prompted,
        count(prompted_at) FILTER (WHERE status = 'sent') AS followed,
        count(clicks) FILTER (WHERE status = 'sent') AS messages,
@@ -71,4 +72,4 @@ export const countResponses = (
      FROM ${EVENTS} AND coalesce(prompted_at, clicks) IS NOT NULL
        AND coalesce(sent_at, prompted_at) >= @since`,
     range,
-  ) as Insights['follows'] & Insights['clicks'];
+  );

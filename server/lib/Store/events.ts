@@ -7,6 +7,7 @@ import type {
 import type {Database} from '../Compat/database';
 import {idKey} from '../Helpers/platformIds';
 import {columns} from './columns';
+import {isForgotten} from './forgottenComments';
 
 const ORIGIN = `
   id userId accountId platform automationId automationName commentId parentId postId
@@ -18,6 +19,12 @@ const PROGRESS = `
 `;
 
 export const SELECT_EVENTS = `SELECT ${columns(`seq ${ORIGIN} ${PROGRESS}`).select} FROM events`;
+
+// A user's events lie in two partial indexes, and a query must say which it means.
+export const QUEUED_OF_USER = `events INDEXED BY events_queued
+  WHERE user_id = @userId AND status = 'queued'`;
+export const OTHERS_OF_USER = `events INDEXED BY events_by_user
+  WHERE user_id = @userId AND status != 'queued'`;
 
 const BY_SEQ = `${SELECT_EVENTS} WHERE seq = ?`;
 const BY_COMMENT = `${SELECT_EVENTS} WHERE account_id = ? AND comment_key = ?`;
@@ -44,27 +51,41 @@ const QUEUED: EventProgress = {
   publicReplyKey: null,
 };
 
-/** Adds a queued event, unless its comment already has one. */
+/** Adds a queued event, unless its comment already has one or was forgotten. */
 export const insertEvent = (
   db: Database,
   origin: EventOrigin,
   isRepeat: boolean,
 ): EventRecord | undefined => {
+  const commentKey = idKey(origin.commentId);
+  if (isForgotten(db, commentKey)) {
+    return undefined;
+  }
+  // The spreads stand last, since V8 is many times slower at adding fields after one.
   const {changes, lastInsertRowid} = db.run(INSERT, {
-    ...origin,
-    commentKey: idKey(origin.commentId),
+    commentKey,
     postKey: idKey(origin.postId),
     handleKey: foldHandle(origin.commenterHandle),
     isRepeat: Number(isRepeat),
     status: QUEUED.status,
+    ...origin,
   });
   return changes > 0
-    ? {...origin, ...QUEUED, seq: Number(lastInsertRowid)}
+    ? {seq: Number(lastInsertRowid), ...origin, ...QUEUED}
     : undefined;
 };
 
 export const saveProgress = (db: Database, event: EventRecord): void => {
   db.run(SAVE_PROGRESS, event);
+};
+
+export const reassignEvent = (db: Database, event: EventRecord): void => {
+  db.run(
+    `UPDATE events SET automation_id = @automationId, automation_name = @automationName,
+       matched_word = @matchedWord
+     WHERE seq = @seq`,
+    event,
+  );
 };
 
 export const findEvent = (
@@ -111,7 +132,7 @@ const siblingsOf = (event: EventOrigin): string[] => [
 ];
 
 export const findHistory = (db: Database, event: EventOrigin): History =>
-  db.get(HISTORY, siblingsOf(event)) as History;
+  db.one(HISTORY, siblingsOf(event));
 
 export const unlistSiblings = (db: Database, event: EventOrigin): void => {
   db.run(UNLIST_SIBLINGS, siblingsOf(event));
@@ -148,7 +169,10 @@ export const addClicks = (db: Database, seq: number, clicks: number): void => {
 };
 
 export const listEventSeqs = (db: Database, userId: string): number[] =>
-  db.column('SELECT seq FROM events WHERE user_id = ?', userId);
+  db.column(
+    `SELECT seq FROM ${QUEUED_OF_USER} UNION ALL SELECT seq FROM ${OTHERS_OF_USER}`,
+    {userId},
+  );
 
 export const listCommenterEventSeqs = (
   db: Database,

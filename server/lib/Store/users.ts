@@ -79,11 +79,11 @@ export interface UntoldReplies {
 }
 
 export const findUntoldReplies = (db: Database, id: string): UntoldReplies =>
-  db.get(
+  db.one(
     `SELECT untold_replies AS count, untold_event_id AS eventId, replies_told_at AS toldAt
      FROM users WHERE id = ?`,
     id,
-  ) as UntoldReplies;
+  );
 
 export const setUntoldReplies = (
   db: Database,

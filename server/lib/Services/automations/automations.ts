@@ -15,10 +15,10 @@ import {planAt} from '../../Helpers/plan';
 import {toIso} from '../../Helpers/time';
 import {findAccount} from '../../Store/accounts';
 import {
-  countUserAutomations,
   deleteAutomation,
   findAutomation,
   listUserAutomations,
+  measureUserAutomations,
   saveAutomation,
 } from '../../Store/automations';
 import {insertTally, repliesInPeriod} from '../../Store/tallies';
@@ -56,7 +56,9 @@ const checkDraft = (
   userId: string,
   draft: Draft,
 ): AutomationFields & {name: string} => {
-  const account = findAccount(db, String(draft.accountId));
+  const {accountId} = draft;
+  const account =
+    typeof accountId === 'string' ? findAccount(db, accountId) : undefined;
   if (account?.userId !== userId) {
     // Bad fields are reported before an unknown account is.
     parseInput(automationFieldsSchema, draft);
@@ -84,6 +86,17 @@ const checkDraft = (
     name: fields.name ?? fields.triggerWords[0] ?? TEXTS[language].anyComment,
     postIds: fields.scope === 'selected' ? fields.postIds : [],
   };
+};
+
+/** Called after a save, which the refusal then rolls back. */
+const assertWithinLimits = ({db}: Context, userId: string): void => {
+  const {count, postListBytes} = measureUserAutomations(db, userId);
+  if (
+    count > LIMITS.automationsPerUser ||
+    postListBytes > LIMITS.postListBytesPerUser
+  ) {
+    throw new ApiError('too_many_automations');
+  }
 };
 
 export const ownAutomation = (
@@ -124,10 +137,8 @@ export const createAutomation = (
       createdAt: now,
       updatedAt: now,
     };
-    if (countUserAutomations(db, userId) >= LIMITS.automationsPerUser) {
-      throw new ApiError('too_many_automations');
-    }
     saveAutomation(db, record);
+    assertWithinLimits(context, userId);
     insertTally(db, record.id);
     return toAutomation(context, record);
   });
@@ -142,7 +153,9 @@ export const changeAutomation = (
   context.db.write(() => {
     const before = ownAutomation(context, userId, id);
     const fields = checkDraft(context, userId, {...before, ...changes});
-    return toAutomation(context, reviseAutomation(context, before, fields));
+    const after = reviseAutomation(context, before, fields);
+    assertWithinLimits(context, userId);
+    return toAutomation(context, after);
   });
 
 export const removeAutomation = (
