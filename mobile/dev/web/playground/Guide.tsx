@@ -48,7 +48,8 @@ const adviceFor = (progress: Progress): ReactNode => {
       return (
         <>
           <b>The buyer got your message,</b> and Activity has the record. Next,
-          add a button or ask for a follow, or make trouble under <b>Shop</b>.
+          edit the automation to add a button or ask for a follow, or open{' '}
+          <b>Shop</b> and see what happens when things go wrong.
         </>
       );
   }

@@ -1,5 +1,5 @@
 .phone {
-  --bezel: light-dark(var(--text), var(--rule));
+  --bezel: var(--text);
 
   display: grid;
   grid-area: phone;
@@ -31,6 +31,10 @@
     width: 100%;
     height: 100%;
     border: 0;
+  }
+
+  @media (prefers-color-scheme: dark) {
+    --bezel: var(--rule);
   }
 
   @media (width >= 760px) {

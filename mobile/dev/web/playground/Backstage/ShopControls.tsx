@@ -29,7 +29,7 @@ export const ShopControls = ({
     <CommandRow
       label="Publish a post"
       verb="Publish"
-      hint="A new piece, fresh from the kiln."
+      hint="A new piece goes up."
       done="It is first under Posts."
       command={{act: 'publish', shopId}}
     />
