@@ -1,12 +1,16 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, Ref} from 'react';
 import {ScrollView, type ScrollViewProps, StyleSheet} from 'react-native';
 import {SPACE} from '../../styles/theme';
+
+interface ColumnProps extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
+}
 
 /** A screen's scrolling content, kept to a readable width on a tablet. */
 export const Column = ({
   contentContainerStyle,
   ...props
-}: ScrollViewProps): ReactElement => (
+}: ColumnProps): ReactElement => (
   <ScrollView
     keyboardShouldPersistTaps="handled"
     {...props}

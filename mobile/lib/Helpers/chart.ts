@@ -1,4 +1,4 @@
-const ROUND_STEPS = [1, 2, 3, 4, 5, 10];
+const ROUND_STEPS = [1, 2, 3, 4, 5, 6, 8, 10];
 
 /** The top of a count axis: round, at or above the peak, with a whole middle. */
 export const axisTop = (peak: number): number => {

@@ -3,16 +3,16 @@ import {
   type QueryClient,
   skipToken,
   useMutation,
-  type UseMutationResult,
   useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import type {Action} from '../../types/action';
 import {queryKeys} from './queryKeys';
 import {useOnline} from './useOnline';
 import {useBackend} from './useSession';
 
-export type Saving =
+type Saving =
   {fields: AutomationFields} | {id: string; changes: Partial<AutomationFields>};
 
 /** Shows a change in the list at once, and rereads what depends on it. */
@@ -46,11 +46,7 @@ export const useAutomation = (
   });
 };
 
-export const useSaveAutomation = (): UseMutationResult<
-  Automation,
-  Error,
-  Saving
-> => {
+export const useSaveAutomation = (): Action<Saving, Automation> => {
   const backend = useBackend();
   const client = useQueryClient();
   return useMutation({
@@ -66,17 +62,13 @@ export const useSaveAutomation = (): UseMutationResult<
       changeList(client, list =>
         list.some(({id}) => id === saved.id)
           ? list.map(listed => (listed.id === saved.id ? saved : listed))
-          : [saved, ...list],
+          : [...list, saved],
       );
     },
   });
 };
 
-export const useDeleteAutomation = (): UseMutationResult<
-  void,
-  Error,
-  string
-> => {
+export const useDeleteAutomation = (): Action<string> => {
   const backend = useBackend();
   const client = useQueryClient();
   return useMutation({

@@ -7,6 +7,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import {BY_CURSOR} from './paging';
 import {queryKeys} from './queryKeys';
 import {useBackend} from './useSession';
 
@@ -28,8 +29,7 @@ export const usePosts = (
   return useInfiniteQuery({
     queryKey: queryKeys.posts(accountId),
     queryFn: ({pageParam}) => backend.listPosts(accountId, pageParam),
-    initialPageParam: null as string | null,
-    getNextPageParam: page => page.nextCursor,
+    ...BY_CURSOR,
     select: distinctPosts,
     enabled,
     // A refetch asks Meta for every page again, so the list is read once a visit.
@@ -60,5 +60,7 @@ export const usePost = (
         ?.pages.flatMap(page => page.items)
         .find(({id}) => id === postId),
     staleTime: Infinity,
+    // A deleted post is not asked for again by each row that scrolls into view.
+    retryOnMount: false,
   });
 };

@@ -1,14 +1,14 @@
 import type {Automation, RecentComments} from '@replywren/contract';
 import {
   useMutation,
-  type UseMutationResult,
   useQuery,
-  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import type {Action} from '../../types/action';
 import {addWords} from '../Helpers/words';
 import {queryKeys} from './queryKeys';
 import {useSaveAutomation} from './useAutomation';
+import {useInvalidate} from './useInvalidate';
 import {useBackend} from './useSession';
 
 /** Read from Meta when the seller asks, and forgotten when they leave. */
@@ -26,15 +26,14 @@ export const useRecentComments = (
 
 export const useAnswerComments = (
   automationId: string,
-): UseMutationResult<{queued: number}, Error, string[]> => {
+): Action<string[], {queued: number}> => {
   const backend = useBackend();
-  const client = useQueryClient();
+  const invalidate = useInvalidate();
   return useMutation({
     mutationFn: commentIds => backend.answerComments(automationId, commentIds),
     onSuccess: () => {
-      client.invalidateQueries({
-        queryKey: queryKeys.recentComments(automationId),
-      });
+      // Not awaited: the seller hears at once, while Meta is read again.
+      invalidate(queryKeys.recentComments(automationId));
     },
   });
 };
@@ -43,16 +42,15 @@ export const useAnswerComments = (
 export const useAddTriggerWord = ({
   id,
   triggerWords,
-}: Automation): UseMutationResult<Automation, Error, string> => {
+}: Automation): Action<string> => {
   const saving = useSaveAutomation();
-  const client = useQueryClient();
+  const invalidate = useInvalidate();
   return useMutation({
     mutationFn: word =>
       saving.mutateAsync({
         id,
         changes: {triggerWords: addWords(triggerWords, word)},
       }),
-    onSuccess: () =>
-      client.invalidateQueries({queryKey: queryKeys.recentComments(id)}),
+    onSuccess: () => invalidate(queryKeys.recentComments(id)),
   });
 };

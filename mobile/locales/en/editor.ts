@@ -2,7 +2,7 @@ export const editor = {
   title: {new: 'New automation', edit: 'Edit automation'},
   copyName: '{{name}} (copy)',
   counter: '{{used, number}} / {{limit, number}}',
-  linkPlaceholder: 'shop.example/catalogue',
+  linkPlaceholder: 'https://',
   duplicate: 'Duplicate',
   account: {
     label: 'Account',
@@ -33,16 +33,20 @@ export const editor = {
   },
   triggerWords: {
     label: 'Trigger words',
-    placeholder: 'price, how much',
+    placeholder: 'e.g. price, how much',
     hint: 'Found anywhere in a comment.',
     optional: 'Optional, since any comment is answered.',
   },
   excludedWords: {
     label: 'Excluded words',
-    placeholder: 'refund, scam',
+    placeholder: 'e.g. refund, scam',
     hint: 'A comment with one of these is left alone.',
   },
-  words: {add: 'Add “{{word}}”', remove: 'Remove “{{word}}”'},
+  words: {
+    another: 'Add another',
+    add: 'Add “{{word}}”',
+    remove: 'Remove “{{word}}”',
+  },
   message: {
     label: 'Message',
     placeholder: 'What do you want to tell them?',
@@ -85,7 +89,7 @@ export const editor = {
     toggle: 'Add a button',
     hint: 'Opens your catalogue or a chat.',
     label: 'Button label',
-    placeholder: 'See the catalogue',
+    placeholder: 'e.g. See the catalogue',
     link: 'Button link',
   },
   follow: {
@@ -107,7 +111,7 @@ export const editor = {
     title: 'What they will see',
     underPost: 'Under your post',
     inMessages: 'In their inbox',
-    commenter: {instagram: 'alex.shops', facebook: 'Alex'},
+    commenter: {instagram: 'alex.shops', facebook: 'Alex Rivera'},
     anyComment: 'Love this!',
     typedAnswer: 'Done!',
     empty: 'Your message shows here.',
@@ -157,7 +161,7 @@ export const editor = {
   name: {label: 'Name (optional)', hint: 'Only you see it.'},
   trial: {
     label: 'Try a comment',
-    placeholder: "What's the price?",
+    placeholder: "e.g. What's the price?",
     hint: 'See what would happen. Nothing is sent.',
     notReady: 'Choose an account and check your words first.',
     match: 'This gets your message: it has “{{word}}”.',
@@ -169,14 +173,12 @@ export const editor = {
     nearMiss: '“{{word}}” nearly matches',
     noMatch: 'None of your words is in it',
     unanswered: 'This automation would not answer.',
-    leftTo: 'Your automation “{{name}}” would answer.',
-    partlyLeftTo: 'On some posts your automation “{{name}}” would answer.',
   },
   save: {
     label: 'Save',
     created: 'Automation created',
     changed: 'Changes saved',
-    failed: 'Not saved. Everything you typed is still here.',
+    failed: 'Not saved yet',
   },
   discard: {
     title: 'Discard your changes?',

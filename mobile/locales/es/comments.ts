@@ -20,7 +20,7 @@ export const comments: typeof english = {
   },
   tickAll: 'Marcar',
   untickAll: 'Desmarcar',
-  addWord: 'Añadir «{{word}}» como palabra clave',
+  addWord: 'Añadir la palabra «{{word}}»',
   added: '«{{word}}» ya es palabra clave',
   atMost: 'Es el máximo que puedes responder de una vez.',
   answer_zero: 'Marca los que quieras responder',

@@ -4,7 +4,7 @@ export const editor: typeof english = {
   title: {new: 'Nueva automatización', edit: 'Editar automatización'},
   copyName: '{{name}} (copia)',
   counter: '{{used, number}} / {{limit, number}}',
-  linkPlaceholder: 'tienda.example/catalogo',
+  linkPlaceholder: 'https://',
   duplicate: 'Duplicar',
   account: {
     label: 'Cuenta',
@@ -36,16 +36,20 @@ export const editor: typeof english = {
   },
   triggerWords: {
     label: 'Palabras clave',
-    placeholder: 'precio, cuánto',
+    placeholder: 'Ej.: precio, cuánto',
     hint: 'Se buscan en todo el comentario.',
     optional: 'Opcional: se responde a cualquier comentario.',
   },
   excludedWords: {
     label: 'Palabras excluidas',
-    placeholder: 'reembolso, estafa',
+    placeholder: 'Ej.: reembolso, estafa',
     hint: 'Un comentario con alguna de estas no se responde.',
   },
-  words: {add: 'Añadir «{{word}}»', remove: 'Quitar «{{word}}»'},
+  words: {
+    another: 'Añade otra',
+    add: 'Añadir «{{word}}»',
+    remove: 'Quitar «{{word}}»',
+  },
   message: {
     label: 'Mensaje',
     placeholder: '¿Qué quieres decirles?',
@@ -87,7 +91,7 @@ export const editor: typeof english = {
     toggle: 'Añadir un botón',
     hint: 'Abre tu catálogo o un chat.',
     label: 'Texto del botón',
-    placeholder: 'Ver el catálogo',
+    placeholder: 'Ej.: Ver el catálogo',
     link: 'Enlace del botón',
   },
   follow: {
@@ -109,7 +113,7 @@ export const editor: typeof english = {
     title: 'Lo que verán',
     underPost: 'Bajo tu publicación',
     inMessages: 'En su bandeja de entrada',
-    commenter: {instagram: 'ale.compra', facebook: 'Ale'},
+    commenter: {instagram: 'ale.compra', facebook: 'Ale Rivera'},
     anyComment: '¡Me encanta!',
     typedAnswer: '¡Listo!',
     empty: 'Tu mensaje aparece aquí.',
@@ -160,7 +164,7 @@ export const editor: typeof english = {
   name: {label: 'Nombre (opcional)', hint: 'Solo lo ves tú.'},
   trial: {
     label: 'Probar un comentario',
-    placeholder: '¿Cuál es el precio?',
+    placeholder: 'Ej.: ¿Cuál es el precio?',
     hint: 'Mira qué pasaría. No se envía nada.',
     notReady: 'Primero elige una cuenta y revisa tus palabras.',
     match: 'Recibe tu mensaje: contiene «{{word}}».',
@@ -172,15 +176,12 @@ export const editor: typeof english = {
     nearMiss: '«{{word}}» casi coincide',
     noMatch: 'No contiene ninguna de tus palabras',
     unanswered: 'Esta automatización no respondería.',
-    leftTo: 'Respondería tu automatización «{{name}}».',
-    partlyLeftTo:
-      'En algunas publicaciones respondería tu automatización «{{name}}».',
   },
   save: {
     label: 'Guardar',
     created: 'Automatización creada',
     changed: 'Cambios guardados',
-    failed: 'No se guardó. Lo que escribiste sigue aquí.',
+    failed: 'Aún no se ha guardado',
   },
   discard: {
     title: '¿Descartar los cambios?',

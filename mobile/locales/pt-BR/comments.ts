@@ -20,7 +20,7 @@ export const comments: typeof english = {
   },
   tickAll: 'Marcar',
   untickAll: 'Desmarcar',
-  addWord: 'Adicionar “{{word}}” como palavra-chave',
+  addWord: 'Incluir a palavra “{{word}}”',
   added: '“{{word}}” agora é palavra-chave',
   atMost: 'Esse é o máximo que dá para responder de uma vez.',
   answer_zero: 'Marque os que quer responder',

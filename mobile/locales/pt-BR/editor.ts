@@ -4,7 +4,7 @@ export const editor: typeof english = {
   title: {new: 'Nova automação', edit: 'Editar automação'},
   copyName: '{{name}} (cópia)',
   counter: '{{used, number}} / {{limit, number}}',
-  linkPlaceholder: 'loja.example/catalogo',
+  linkPlaceholder: 'https://',
   duplicate: 'Duplicar',
   account: {
     label: 'Conta',
@@ -36,16 +36,20 @@ export const editor: typeof english = {
   },
   triggerWords: {
     label: 'Palavras-chave',
-    placeholder: 'preço, quanto',
+    placeholder: 'Ex.: preço, quanto',
     hint: 'Valem em qualquer parte do comentário.',
     optional: 'Opcional: qualquer comentário é respondido.',
   },
   excludedWords: {
     label: 'Palavras excluídas',
-    placeholder: 'reembolso, golpe',
+    placeholder: 'Ex.: reembolso, golpe',
     hint: 'Um comentário com uma delas não é respondido.',
   },
-  words: {add: 'Adicionar “{{word}}”', remove: 'Remover “{{word}}”'},
+  words: {
+    another: 'Adicione outra',
+    add: 'Adicionar “{{word}}”',
+    remove: 'Remover “{{word}}”',
+  },
   message: {
     label: 'Mensagem',
     placeholder: 'O que você quer dizer?',
@@ -87,7 +91,7 @@ export const editor: typeof english = {
     toggle: 'Adicionar um botão',
     hint: 'Abre o seu catálogo ou um chat.',
     label: 'Texto do botão',
-    placeholder: 'Ver o catálogo',
+    placeholder: 'Ex.: Ver o catálogo',
     link: 'Link do botão',
   },
   follow: {
@@ -109,7 +113,7 @@ export const editor: typeof english = {
     title: 'O que a pessoa vai ver',
     underPost: 'Na sua publicação',
     inMessages: 'Na caixa de entrada dela',
-    commenter: {instagram: 'alex.compra', facebook: 'Alex'},
+    commenter: {instagram: 'alex.compra', facebook: 'Alex Souza'},
     anyComment: 'Amei!',
     typedAnswer: 'Pronto!',
     empty: 'Sua mensagem aparece aqui.',
@@ -160,7 +164,7 @@ export const editor: typeof english = {
   name: {label: 'Nome (opcional)', hint: 'Só você vê.'},
   trial: {
     label: 'Testar um comentário',
-    placeholder: 'Qual é o preço?',
+    placeholder: 'Ex.: Qual é o preço?',
     hint: 'Veja o que aconteceria. Nada é enviado.',
     notReady: 'Primeiro escolha uma conta e confira suas palavras.',
     match: 'Recebe a sua mensagem: contém “{{word}}”.',
@@ -172,15 +176,12 @@ export const editor: typeof english = {
     nearMiss: '“{{word}}” quase combina',
     noMatch: 'Não contém nenhuma das suas palavras',
     unanswered: 'Esta automação não responderia.',
-    leftTo: 'Sua automação “{{name}}” responderia.',
-    partlyLeftTo:
-      'Em algumas publicações, sua automação “{{name}}” responderia.',
   },
   save: {
     label: 'Salvar',
     created: 'Automação criada',
     changed: 'Alterações salvas',
-    failed: 'Não foi salvo. O que você escreveu continua aqui.',
+    failed: 'Ainda não foi salvo',
   },
   discard: {
     title: 'Descartar as alterações?',

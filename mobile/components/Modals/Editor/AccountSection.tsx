@@ -1,8 +1,8 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
 import {type ConnectedAccount, displayHandle} from '@replywren/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {moveToAccount} from '../../../lib/Helpers/draft';
+import {useOpenAccounts} from '../../../lib/Hooks/useOpenAccounts';
 import {Banner} from '../../Controls/Banner';
 import {Chip} from '../../Controls/Chip';
 import {ChoiceField} from './ChoiceField';
@@ -16,7 +16,7 @@ export const AccountSection = ({
   accounts,
 }: AccountSectionProps): ReactElement => {
   const {t} = useTranslation(['editor', 'common']);
-  const navigation = useNavigation();
+  const openAccounts = useOpenAccounts();
   const {draft, account, editable, change} = useEditing();
   const {error} = useDraftField('accountId');
 
@@ -27,10 +27,7 @@ export const AccountSection = ({
         text={t('account.none')}
         action={{
           label: t('account.connect'),
-          onPress: () =>
-            navigation.dispatch(
-              StackActions.popTo('Tabs', {screen: 'Accounts'}),
-            ),
+          onPress: openAccounts,
         }}
       />
     );

@@ -1,8 +1,7 @@
 import type {ConnectedAccount} from '@replywren/contract';
 import {type ReactElement, useState} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
 import {type Draft, usesExtras} from '../../../lib/Helpers/draft';
-import {SPACE} from '../../../styles/theme';
+import {Column} from '../../Controls/Column';
 import {ModalScreen} from '../../Controls/ModalScreen';
 import {AccountSection} from './AccountSection';
 import {ActionsSection} from './ActionsSection';
@@ -55,10 +54,7 @@ export const EditorForm = ({
             onSaved={finish}
           />
         }>
-        <ScrollView
-          ref={scroller}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}>
+        <Column ref={scroller}>
           <AccountSection accounts={accounts} />
           <PostsSection />
           <WordsField list="triggerWords" />
@@ -76,13 +72,9 @@ export const EditorForm = ({
           {automationId ? (
             <ActionsSection automationId={automationId} onDeleted={finish} />
           ) : null}
-        </ScrollView>
+        </Column>
         <LeaveGuard unsaved={form.formState.isDirty} finished={finished} />
       </ModalScreen>
     </EditingContext>
   );
 };
-
-const styles = StyleSheet.create({
-  content: {gap: SPACE.md, padding: SPACE.md},
-});

@@ -32,10 +32,9 @@ export const EditorModal = ({route}: ScreenProps<'Editor'>): ReactElement => {
     );
   }
 
-  const choices = accounts.data.filter(({status}) => status !== 'disconnected');
   const open = (): Draft => {
     if (!source.data) {
-      return blankDraft(choices);
+      return blankDraft(accounts.data);
     }
     return automationId
       ? draftOf(source.data)
@@ -45,7 +44,7 @@ export const EditorModal = ({route}: ScreenProps<'Editor'>): ReactElement => {
     <EditorForm
       title={title}
       automationId={automationId}
-      accounts={choices}
+      accounts={accounts.data}
       open={open}
     />
   );

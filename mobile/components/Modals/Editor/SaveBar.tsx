@@ -1,5 +1,5 @@
 import type {AutomationFields} from '@replywren/contract';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {changedFields, type Draft} from '../../../lib/Helpers/draft';
 import {
@@ -35,10 +35,12 @@ export const SaveBar = ({
   onSaved,
 }: SaveBarProps): ReactElement => {
   const {t} = useTranslation('editor');
-  const {editable, reveal} = useEditing();
+  const {draft, editable, reveal} = useEditing();
   const saving = useSaveAutomation();
   const errorText = useErrorText();
   const toast = useToast();
+  // A failure shows until the next edit, when the keyboard needs its room.
+  const [attempted, setAttempted] = useState<Draft>();
 
   const revealFirst = (problems: object): void => {
     const [first] = fieldsWith(problems);
@@ -47,7 +49,8 @@ export const SaveBar = ({
     }
   };
 
-  const save = (fields: AutomationFields): void =>
+  const save = (fields: AutomationFields): void => {
+    setAttempted(draft);
     saving.mutate(
       automationId
         ? {id: automationId, changes: changedFields(opened, fields)}
@@ -66,11 +69,12 @@ export const SaveBar = ({
         },
       },
     );
+  };
 
   const shownInline = fieldsWith(refusalsIn(saving.error)).length > 0;
   return (
     <>
-      {saving.isError && !shownInline && (
+      {saving.isError && !shownInline && draft === attempted && (
         <Banner
           tint="danger"
           title={t('save.failed')}

@@ -14,7 +14,7 @@ export const TrialVerdict = ({result}: TrialVerdictProps): ReactElement => {
   const {draft, fields, editable, change} = useEditing();
   const {verdict, word, excludedBy, winner} = result;
 
-  if (verdict === 'match' && winner) {
+  if (winner) {
     const text = winner.onSomePosts ? 'trial.sharedWith' : 'trial.lostTo';
     return <Banner tint="warning" text={t(text, {name: winner.name})} />;
   }
@@ -23,11 +23,7 @@ export const TrialVerdict = ({result}: TrialVerdictProps): ReactElement => {
     return <Banner tint="success" text={text} />;
   }
 
-  const outcome = winner
-    ? t(winner.onSomePosts ? 'trial.partlyLeftTo' : 'trial.leftTo', {
-        name: winner.name,
-      })
-    : t('trial.unanswered');
+  const outcome = t('trial.unanswered');
   if (excludedBy) {
     return (
       <Banner

@@ -1,5 +1,5 @@
 import {type RefObject, useEffect, useRef, useState} from 'react';
-import type {ScrollView} from 'react-native';
+import {Keyboard, type ScrollView} from 'react-native';
 import {type CheckedField, isIn} from '../../../lib/Helpers/draftProblems';
 import type {DraftForm} from './useDraftForm';
 
@@ -28,6 +28,8 @@ export const useReveal = (
   return {
     scroller,
     reveal: field => {
+      // Focusing a field that already has the focus would not scroll to it.
+      Keyboard.dismiss();
       if (isIn('more', field)) {
         openMoreOptions();
       }

@@ -1,14 +1,14 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useAutomations} from '../../../lib/Hooks/useAutomations';
 import {useInsights} from '../../../lib/Hooks/useInsights';
 import {useOnline} from '../../../lib/Hooks/useOnline';
-import {SPACE} from '../../../styles/theme';
 import type {ScreenProps} from '../../../types/navigation';
 import {AppText} from '../../Controls/AppText';
 import {Chip} from '../../Controls/Chip';
 import {ChipRow} from '../../Controls/ChipRow';
+import {Column} from '../../Controls/Column';
 import {IconButton} from '../../Controls/IconButton';
 import {ModalScreen} from '../../Controls/ModalScreen';
 import {QueryState} from '../../Controls/QueryState';
@@ -39,8 +39,8 @@ export const InsightsModal = ({
           onPress={insights.refetch}
         />
       }>
-      <ScrollView>
-        <View style={styles.header}>
+      <Column>
+        <View>
           <AppText variant="title">
             {automationId ? automation?.name : t('overall')}
           </AppText>
@@ -59,11 +59,7 @@ export const InsightsModal = ({
         <QueryState query={insights}>
           {data => <Report insights={data} />}
         </QueryState>
-      </ScrollView>
+      </Column>
     </ModalScreen>
   );
 };
-
-const styles = StyleSheet.create({
-  header: {gap: SPACE.xs, padding: SPACE.md, paddingBottom: 0},
-});

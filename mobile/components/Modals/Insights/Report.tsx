@@ -1,9 +1,7 @@
 import type {Insights} from '@replywren/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {useFormats} from '../../../lib/Hooks/useLanguage';
-import {SPACE} from '../../../styles/theme';
 import {AppText} from '../../Controls/AppText';
 import {EmptyState} from '../../Controls/EmptyState';
 import {PostSummary} from '../PostPicker/PostSummary';
@@ -31,7 +29,7 @@ export const Report = ({insights}: ReportProps): ReactElement => {
     );
   }
   return (
-    <View style={styles.report}>
+    <>
       <Panel title={t('sent')} figure={formats.number(sent)}>
         <DailyChart days={days} />
       </Panel>
@@ -87,10 +85,6 @@ export const Report = ({insights}: ReportProps): ReactElement => {
           {t('clicks.off')}
         </AppText>
       )}
-    </View>
+    </>
   );
 };
-
-const styles = StyleSheet.create({
-  report: {gap: SPACE.md, padding: SPACE.md, paddingTop: SPACE.sm},
-});
