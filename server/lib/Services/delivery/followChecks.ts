@@ -6,6 +6,7 @@ import {changeEvent} from '../log/eventChanges';
 import {become, type Handler} from '../outbox/jobs';
 import {awaitFollow, tapStillOpen} from './followWait';
 import {connected, notHeld, notPaused, PRIVATE_REPLY_GUARDS} from './guards';
+import {isRemindedByAnotherWait} from './prompts';
 import {handleSetback} from './setbacks';
 import {
   calling,
@@ -62,7 +63,7 @@ export const recheckFollow = checking(
     if (status === 'follows' || (status === 'unknown' && !job.state.unasked)) {
       return become(context, job, 'follow_up');
     }
-    if (event.repromptedAt !== null) {
+    if (event.repromptedAt !== null || isRemindedByAnotherWait(task)) {
       return awaitFollow(task);
     }
     changeEvent(context, event, {repromptedAt: now});

@@ -5,7 +5,7 @@ import {saveJob} from '../../Store/outbox';
 import type {PlatformCall} from '../accounts/platformCalls';
 import {HANDLED, requeue, RETRY_DELAYS} from '../outbox/jobs';
 import {blockedUntil, notHeld} from './guards';
-import {isProof} from './proof';
+import {isProof, withText} from './proof';
 import {holdAccount, isThrottle} from './setbacks';
 import {calling, readTask, type Stage, type Task} from './task';
 
@@ -44,10 +44,12 @@ const conclude = (
 ): Step => {
   const {context, job, event} = task;
   const {proof, earlier, text = '', failedLookUps = 0, error} = job.state;
-  const found =
-    (result?.ok && result.value.find(post => isProof(task, post))) || proof;
+  const found = result?.ok && result.value.find(post => isProof(task, post));
   if (found) {
-    return send.delivered(task, found);
+    return send.delivered(withText(task, found.text), found);
+  }
+  if (proof) {
+    return send.delivered(task, proof);
   }
   if (result?.ok === false && failedLookUps + 1 < MOST_FAILED_LOOK_UPS) {
     const delay = RETRY_DELAYS[failedLookUps] ?? LOOK_UP_DELAY;

@@ -1,6 +1,5 @@
 import {composeMessage} from '@replywren/contract';
 import {idKey} from '../../Helpers/platformIds';
-import {listJobsOnChannel} from '../../Store/outbox';
 import {withCountedLinks} from '../log/clicks';
 import {finish, HANDLED} from '../outbox/jobs';
 import {countReply} from '../users/quota';
@@ -15,7 +14,7 @@ import {
 } from './privateMessage';
 import {queuePublicReply} from './publicReplies';
 import {type Send, sending} from './sending';
-import {giveUpEvent, isWanted, readTask, type Task} from './task';
+import {giveUpEvent, isWanted, readTasksFor, type Task} from './task';
 
 const plainText = (task: Task): string | null =>
   isWanted(task)
@@ -37,9 +36,11 @@ const answers = (sent: Task, wait: Task): boolean => {
 };
 
 const closeAnsweredWaits = (sent: Task): void =>
-  listJobsOnChannel(sent.context.db, sent.job.queue, sent.job.channel)
-    .map(job => readTask(sent.context, job))
-    .filter(wait => wait.event.promptedAt !== null && answers(sent, wait))
+  readTasksFor(sent.context, sent.account.id, sent.job.channel)
+    .filter(
+      ({event, job}) => event.promptedAt !== null && job.attemptedAt === null,
+    )
+    .filter(wait => answers(sent, wait))
     .forEach(wait => giveUpEvent(wait, 'already_replied'));
 
 const MESSAGE: Omit<Send, 'guards'> = {

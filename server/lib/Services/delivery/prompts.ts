@@ -11,7 +11,7 @@ import {
 } from './privateMessage';
 import {queuePublicReply} from './publicReplies';
 import {type Send, sending} from './sending';
-import {giveUpEvent} from './task';
+import {giveUpEvent, isWanted, readTasksFor, type Task} from './task';
 
 const PROMPT: Pick<Send, 'countsAsReply' | 'lookUp' | 'prepare'> = {
   countsAsReply: false,
@@ -38,6 +38,20 @@ export const sendPrompt = sending({
     return awaitFollow({...task, event});
   },
 });
+
+const promptText = (task: Task): string | null =>
+  isWanted(task)
+    ? composePrompt(task.automation, composing(task, true)).text
+    : null;
+
+/** A typed message is the tap for all of a person's waits, and brings each text once. */
+export const isRemindedByAnotherWait = (task: Task): boolean =>
+  task.event.typedAt !== null &&
+  readTasksFor(task.context, task.account.id, task.job.channel).some(
+    other =>
+      other.event.repromptedAt !== null &&
+      promptText(other) === promptText(task),
+  );
 
 /** Whatever becomes of the one reminder, the person goes on waiting. */
 export const sendReprompt = sending({

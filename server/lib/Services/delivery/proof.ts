@@ -2,8 +2,9 @@ import type {Echo} from '../../../types/incoming';
 import type {OwnPost} from '../../../types/platform';
 import {toWholeSecond} from '../../Helpers/time';
 import {isRecordedMessage, isRecordedPublicReply} from '../../Store/events';
-import {findAttemptOnChannel, saveJob} from '../../Store/outbox';
+import {listJobsOnChannel, saveJob} from '../../Store/outbox';
 import type {Context} from '../context';
+import {requeue} from '../outbox/jobs';
 import {readTask, type Task} from './task';
 
 const squeezed = (text?: string): string | undefined =>
@@ -26,14 +27,30 @@ export const isProof = (
   );
 };
 
-/** An echo can come before its call returns, so it is kept with the job. */
+/** The text can be edited between two tries, and the log must show the one that arrived. */
+export const withText = (task: Task, text: string | null): Task =>
+  text === null
+    ? task
+    : {...task, job: {...task.job, state: {...task.job.state, text}}};
+
+/** An echo can come before its call returns, or after a look-up has found nothing. */
 export const takeEcho = (
   context: Context,
   accountId: string,
   echo: Echo,
 ): void => {
-  const job = findAttemptOnChannel(context.db, accountId, echo.personId);
-  if (job && isProof(readTask(context, job), echo)) {
-    saveJob(context.db, {...job, state: {...job.state, proof: {id: echo.id}}});
+  const jobs = listJobsOnChannel(context.db, accountId, echo.personId);
+  const job =
+    jobs.find(({attemptedAt}) => attemptedAt !== null) ??
+    jobs.find(({state}) => state.earlier);
+  if (!job || !isProof(readTask(context, job), echo)) {
+    return;
+  }
+  const text = echo.text ?? job.state.text;
+  const state = {...job.state, text, proof: {id: echo.id}};
+  if (job.claimed || job.attemptedAt !== null) {
+    saveJob(context.db, {...job, state});
+  } else {
+    requeue(context, job, {dueAt: job.placeInLine ?? job.dueAt, state});
   }
 };

@@ -5,6 +5,7 @@ import type {PlatformCall} from '../accounts/platformCalls';
 import type {Handler} from '../outbox/jobs';
 import {channelFree} from './guards';
 import {lookUpSend, scheduleLookUp, type Traceable} from './lookUp';
+import {withText} from './proof';
 import {handleSetback} from './setbacks';
 import {
   calling,
@@ -30,18 +31,22 @@ const settle = (task: Task, send: Send, result: Result<Receipt>): Step => {
   if (result.ok) {
     return send.delivered(task, result.value);
   }
-  const {earlier, proof = {id: null}} = task.job.state;
-  if (earlier && result.fault === 'already_replied') {
-    return send.delivered(task, proof);
+  const {fault, error} = result;
+  const {earlier, proof} = task.job.state;
+  if (fault === 'unclear') {
+    return scheduleLookUp(task, {error});
   }
-  // After an unclear attempt, "invalid comment" may mean that it spent the reply.
-  if (
-    result.fault === 'unclear' ||
-    (earlier && result.fault === 'invalid_comment')
-  ) {
-    return scheduleLookUp(task, {error: result.error});
+  if (!earlier) {
+    return handleSetback(task, result, send.giveUp);
   }
-  return handleSetback(task, result, send.giveUp);
+  // This try delivered nothing, but the unclear one before it still may have.
+  const first = withText(task, earlier.text);
+  if (proof || fault === 'already_replied') {
+    return send.delivered(first, proof ?? {id: null});
+  }
+  return fault === 'invalid_comment'
+    ? scheduleLookUp(first, {error})
+    : handleSetback(first, result, send.giveUp);
 };
 
 const spendPace = ({context: {db, replyPace}, account, now}: Task): void => {
@@ -72,7 +77,8 @@ export const sending = (send: Send): Handler => {
   const stage = {...send, guards: [...send.guards, channelFree]};
   return (context, job) => {
     const task = readTask(context, job);
-    return job.attemptedAt === null
+    const {earlier, proof} = job.state;
+    return job.attemptedAt === null && !(earlier && proof)
       ? passGuards(task, stage, wanted => attempt(wanted, send))
       : lookUpSend(task, send);
   };

@@ -10,6 +10,7 @@ import type {
 import {findAccount} from '../../Store/accounts';
 import {findAutomation} from '../../Store/automations';
 import {findEvent} from '../../Store/events';
+import {listJobsOnChannel} from '../../Store/outbox';
 import {getUser} from '../../Store/users';
 import {callPlatform, type PlatformCall} from '../accounts/platformCalls';
 import type {Context} from '../context';
@@ -67,6 +68,16 @@ export const readTask = (context: Context, job: Job): Task => {
     automation: isInForce ? automation : undefined,
   };
 };
+
+/** Everything that one account still has to do for one person. */
+export const readTasksFor = (
+  context: Context,
+  accountId: string,
+  personId: string | null,
+): Task[] =>
+  listJobsOnChannel(context.db, accountId, personId).map(job =>
+    readTask(context, job),
+  );
 
 export const giveUpEvent: GiveUp = ({context, job, event}, code, error) => {
   failEvent(context, event, code, error);
