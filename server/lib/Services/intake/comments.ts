@@ -3,7 +3,7 @@ import type {AccountRecord} from '../../../types/records';
 import {isWrittenBy} from '../../Helpers/authorship';
 import {chooseMatch, mayWatch} from '../../Helpers/choosing';
 import {readComment} from '../../Helpers/matching';
-import {threadChannel} from '../../Helpers/reach';
+import {REPLY_WINDOW, threadChannel} from '../../Helpers/reach';
 import {toWholeSecond} from '../../Helpers/time';
 import {listAccountsInUse} from '../../Store/accounts';
 import {isRecordedPublicReply} from '../../Store/events';
@@ -64,8 +64,14 @@ export const takeComment = (
     return;
   }
   const {automation} = match.rule;
-  if (automation.scope === 'next') {
-    enqueue(context, {queue: account.id, kind: 'find_post', state: {comment}});
+  const isInTime = context.clock.now() < comment.createdAt + REPLY_WINDOW;
+  if (automation.scope === 'next' && isInTime) {
+    enqueue(context, {
+      queue: account.id,
+      kind: 'find_post',
+      automationId: automation.id,
+      state: {comment},
+    });
   } else {
     queueEvent(context, account, comment, {automation, word: match.word});
   }

@@ -3,7 +3,8 @@ import type {PlatformPost} from '../../../types/platform';
 import type {AccountRecord} from '../../../types/records';
 import {REPLY_WINDOW} from '../../Helpers/reach';
 import {findAccount} from '../../Store/accounts';
-import {saveAutomation} from '../../Store/automations';
+import {findAutomation, saveAutomation} from '../../Store/automations';
+import {findEventOfComment} from '../../Store/events';
 import {findPostNotes, notePost} from '../../Store/posts';
 import {
   callPlatform,
@@ -13,8 +14,9 @@ import {
 import {activeRules} from '../automations/rules';
 import type {Context} from '../context';
 import {blockedUntil} from '../delivery/guards';
-import {finish, type Handler, requeue, retryLater} from '../outbox/jobs';
+import {finish, type Handler, park, requeue, retryLater} from '../outbox/jobs';
 import {couldBeNextPost, takeComment} from './comments';
+import {isBound} from './watchedPosts';
 
 const MOST_PAGES = 20;
 
@@ -87,13 +89,14 @@ const learnAboutPost = async (
     isNew &&
     (await callPlatform(context, account, listNewPosts(context, account.id)));
   return job => {
-    if (!read.ok || (listed && !listed.ok)) {
-      return retryLater(context, job);
+    const last = listed || read;
+    if (!last.ok) {
+      return (last.fault === 'dead_token' ? requeue : retryLater)(context, job);
     }
     notePost(context.db, account.id, postId, {
       publishedAt: post?.createdAt ?? 0,
     });
-    if (listed) {
+    if (listed && listed.ok) {
       bindNextPosts(context, account.id, [post, ...listed.value]);
     }
     return requeue(context, job);
@@ -102,24 +105,30 @@ const learnAboutPost = async (
 
 /** Holds a comment until it is known whether its post is the seller's next post. */
 export const findPost: Handler = (context, job) => {
-  const now = context.clock.now();
+  const {db, clock} = context;
   const {comment} = job.state;
-  const account = findAccount(context.db, job.queue);
-  if (!account || !comment || now >= comment.createdAt + REPLY_WINDOW) {
+  const account = findAccount(db, job.queue);
+  if (!account || !comment) {
     return finish(context, job);
   }
-  if (
-    !awaitsPost(
-      context,
-      account.id,
-      findPostNotes(context.db, account.id, comment.postId).publishedAt,
-    )
-  ) {
+  const now = clock.now();
+  const deadline = comment.createdAt + REPLY_WINDOW;
+  const {publishedAt} = findPostNotes(db, account.id, comment.postId);
+  if (now >= deadline || !awaitsPost(context, account.id, publishedAt)) {
     takeComment(context, account, comment);
-    return finish(context, job);
+    const isPaused =
+      findAutomation(db, job.automationId ?? '')?.active === false;
+    return isPaused && now < deadline
+      ? park(context, job, deadline)
+      : finish(context, job);
   }
   if (account.status !== 'connected') {
-    return retryLater(context, job);
+    // Meta cannot be asked, so a rule that surely watches this post logs the failure.
+    const sure = activeRules(context, account.id).filter(isBound);
+    takeComment(context, account, comment, sure);
+    return findEventOfComment(db, account.id, comment.id)
+      ? finish(context, job)
+      : retryLater(context, job);
   }
   return (
     blockedUntil(account.heldUntil, now) || {

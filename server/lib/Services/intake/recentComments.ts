@@ -13,7 +13,7 @@ import {idKey} from '../../Helpers/platformIds';
 import {REPLY_WINDOW} from '../../Helpers/reach';
 import {toIso} from '../../Helpers/time';
 import {findAccount} from '../../Store/accounts';
-import {findEventOfComment} from '../../Store/events';
+import {findEventOfComment, reassignEvent} from '../../Store/events';
 import {ownAccount} from '../accounts/accounts';
 import {askPlatform} from '../accounts/platformCalls';
 import {ownAutomation} from '../automations/automations';
@@ -146,15 +146,21 @@ export const answerComments = async (
     if (isAnswered(comment, event)) {
       return false;
     }
-    if (event) {
-      requeueEvent(context, event);
-      return true;
+    const word =
+      judge(rule, comment.text, comment.parentId === null).word ?? '';
+    if (!event) {
+      return queueEvent(context, account, comment, {automation, word});
     }
-    const {word} = judge(rule, comment.text, comment.parentId === null);
-    return queueEvent(context, account, comment, {
-      automation,
-      word: word ?? '',
-    });
+    // A comment has one event, which another automation may have logged.
+    const taken = {
+      ...event,
+      automationId,
+      automationName: automation.name,
+      matchedWord: word,
+    };
+    reassignEvent(context.db, taken);
+    requeueEvent(context, taken);
+    return true;
   };
   const outcomes = await Promise.all(
     found

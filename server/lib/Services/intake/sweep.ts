@@ -13,6 +13,7 @@ import {handAnswersAmong} from './handAnswers';
 import {awaitsPost, bindNextPosts, listNewPosts} from './nextPost';
 import {
   findWatchedPosts,
+  isBound,
   readComments,
   type Reader,
   type WatchedPost,
@@ -57,11 +58,14 @@ const readerFor =
     return result.value;
   };
 
-const unlessReadingEnds = (work: Promise<void>): Promise<void> =>
-  work.catch(error => {
+const unlessReadingEnds = <Value>(
+  reading: Promise<Value>,
+): Promise<Value | null> =>
+  reading.catch(error => {
     if (!(error instanceof ReadingEnded)) {
       throw error;
     }
+    return null;
   });
 
 /** Only automations that were already watching when the comment was made may answer it. */
@@ -72,8 +76,10 @@ const takeMissedComment = (
 ): void => {
   const account = findUnchangedConnection(context, used);
   if (account) {
+    // A "my next post" that this sweep could not bind watches none of its posts.
     const rules = activeRules(context, account.id).filter(
-      ({automation}) => automation.watchingSince <= comment.createdAt,
+      rule =>
+        isBound(rule) && rule.automation.watchingSince <= comment.createdAt,
     );
     takeComment(context, account, comment, rules);
   }
@@ -106,7 +112,7 @@ const sweepPost = async (
   const expected =
     notes.commentCount === null ? 0 : (commentCount ?? 0) - notes.commentCount;
 
-  const comments = await readComments(read, post, soFar => {
+  const isEnough = (soFar: ListedComment[]): boolean => {
     const old = soFar.filter(
       ({createdAt}) => createdAt < lastReadAt - OVERLAP,
     ).length;
@@ -114,7 +120,13 @@ const sweepPost = async (
       ({createdAt}) => createdAt >= toWholeSecond(lastReadAt),
     ).length;
     return old > (fresh >= expected ? 0 : MOST_OLD_COMMENTS);
-  });
+  };
+
+  // On a busy post Meta may never allow a whole reading, so part of one counts.
+  const comments: ListedComment[] = [];
+  const wholeReading = await unlessReadingEnds(
+    readComments(read, post, isEnough, comments),
+  );
   const isAnsweredByHand = handAnswersAmong(context, account, comments);
   const missed = comments
     .filter(
@@ -128,11 +140,13 @@ const sweepPost = async (
       db.write(() => takeMissedComment(context, account, comment)),
     ),
   );
-  await db.write(
-    () =>
-      findUnchangedConnection(context, account) &&
-      notePost(db, account.id, post.id, {commentCount, readAt}),
-  );
+  if (wholeReading) {
+    await db.write(
+      () =>
+        findUnchangedConnection(context, account) &&
+        notePost(db, account.id, post.id, {commentCount, readAt}),
+    );
+  }
 };
 
 const sweep = async (
@@ -152,15 +166,15 @@ const sweep = async (
     recent,
   );
   for (const post of listed) {
-    await unlessReadingEnds(sweepPost(context, account, read, post));
+    await sweepPost(context, account, read, post);
   }
   const start =
     memory.nextOlderPost < unlisted.length ? memory.nextOlderPost : 0;
   memory.nextOlderPost = start + OLDER_POSTS_PER_SWEEP;
   for (const older of unlisted.slice(start, memory.nextOlderPost)) {
-    const post = await withCommentCount(read, older);
+    const post = await unlessReadingEnds(withCommentCount(read, older));
     if (post) {
-      await unlessReadingEnds(sweepPost(context, account, read, post));
+      await sweepPost(context, account, read, post);
     }
   }
 };

@@ -1,9 +1,9 @@
 import type {Tap} from '../../../types/incoming';
 import {isTapPayload, tapPayloadOf} from '../../Helpers/reach';
-import {listJobsOnChannel, saveJob} from '../../Store/outbox';
+import {saveJob} from '../../Store/outbox';
 import type {Context} from '../context';
 import {awaitFollow} from '../delivery/followWait';
-import {readTask, type Task} from '../delivery/task';
+import {readTasksFor, type Task} from '../delivery/task';
 import {changeEvent} from '../log/eventChanges';
 
 /** A tap can arrive before we know that the prompt did. */
@@ -43,8 +43,7 @@ export const takeTap = (
   const tap = isTapPayload(received.payload)
     ? received
     : {...received, payload: null};
-  listJobsOnChannel(context.db, accountId, tap.personId)
-    .map(job => readTask(context, job))
+  readTasksFor(context, accountId, tap.personId)
     .filter(mayHaveBeenPrompted)
     .filter(({event}) =>
       tap.payload === null

@@ -17,6 +17,10 @@ export interface WatchedPost {
   commentCount: number | null;
 }
 
+/** All but a "my next post" that has not found its post yet. */
+export const isBound = ({automation}: Rule): boolean =>
+  automation.scope !== 'next';
+
 /** Those of the recent posts that the rules watch, and what else they watch. */
 export const findWatchedPosts = (
   {db}: Context,
@@ -24,7 +28,7 @@ export const findWatchedPosts = (
   rules: Rule[],
   recent: PlatformPost[],
 ): {listed: WatchedPost[]; unlisted: WatchedPost[]} => {
-  const bound = rules.filter(({automation}) => automation.scope !== 'next');
+  const bound = rules.filter(isBound);
   const isWatched = ({postId}: {postId: string}): boolean =>
     bound.some(rule => mayWatch(rule, postId));
   const recentKeys = new Set(recent.map(({id}) => idKey(id)));
@@ -53,13 +57,16 @@ export const withCommentCount = async (
   return found && {...post, commentCount: found.commentCount};
 };
 
-/** Reads a post's comments, newest first, until `isEnough` says so or they end. */
+/**
+ * Reads a post's comments, newest first, until `isEnough` says so or they end.
+ * A caller that hands in `comments` keeps the pages read before a failure.
+ */
 export const readComments = async (
   read: Reader,
   {id, postId}: WatchedPost,
   isEnough: (comments: ListedComment[]) => boolean,
+  comments: ListedComment[] = [],
 ): Promise<ListedComment[]> => {
-  const comments: ListedComment[] = [];
   let cursor: string | undefined;
   do {
     const page = await read((api, access) =>
