@@ -1,8 +1,10 @@
 import {setImmediate} from 'node:timers/promises';
 import {remembered, visitEach} from '../Helpers/collections';
+import {REPLY_WINDOW} from '../Helpers/reach';
 import {DAY, HOUR} from '../Helpers/time';
 import {createTimers} from '../Helpers/timers';
 import {listConnectedAccountIds} from '../Store/accounts';
+import {deleteForgottenBefore} from '../Store/forgottenComments';
 import {unlistSomeExpired} from '../Store/listedEvents';
 import {deleteSomePacedSends} from '../Store/pacedSends';
 import {deleteExpiredPasses} from '../Store/passes';
@@ -35,6 +37,7 @@ const prune = async ({db, clock, sockets}: Context): Promise<void> => {
   const sessions = await db.write(() => {
     deleteCodesBefore(db, now - CODE_WINDOW);
     deleteExpiredPasses(db, now);
+    deleteForgottenBefore(db, now - REPLY_WINDOW);
     return deleteExpiredSessions(db, now);
   });
   sessions.forEach(sockets.closeSession);

@@ -1,5 +1,5 @@
 import type {Platform} from '@replywren/contract';
-import type {Token} from '../../../types/platform';
+import type {Result, Token} from '../../../types/platform';
 import type {AccountRecord} from '../../../types/records';
 import {DAY, toWholeSecond} from '../../Helpers/time';
 import {
@@ -37,16 +37,24 @@ const amend = (
     }
   });
 
+const isBarred = (result: Result<unknown>): boolean =>
+  !result.ok && result.fault === 'missing_permissions';
+
 /** Meta unsubscribes an app whose webhook has failed for an hour. */
 const restoreSubscription =
   (context: Context, account: AccountRecord): PlatformCall<unknown> =>
   async (api, access) => {
     const subscribed = await api.isSubscribed(access);
-    const isDropped =
-      subscribed.ok &&
-      !subscribed.value &&
-      findUnchangedConnection(context, account);
-    return isDropped ? api.subscribe(access) : subscribed;
+    const isDropped = subscribed.ok ? !subscribed.value : isBarred(subscribed);
+    if (!isDropped || !findUnchangedConnection(context, account)) {
+      return subscribed;
+    }
+    const restored = await api.subscribe(access);
+    // The token lives on when a permission is withdrawn, but no comment arrives.
+    if (isBarred(restored)) {
+      await context.db.write(() => markNeedsReconnect(context, account));
+    }
+    return restored;
   };
 
 /** Usernames change, and picture addresses expire. */
