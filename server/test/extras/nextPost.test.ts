@@ -72,4 +72,14 @@ describe.each(PLATFORMS)('"my next post" on %s', platform => {
 
     expect(buyer.texts()).toEqual([LAUNCH]);
   });
+
+  test('hides no failure: with a dead connection, a comment that "all posts" answers is logged', async () => {
+    const {meta, shop} = await beforeLaunch();
+    await shop.automate();
+    meta.revokeToken(shop.account);
+
+    const buyer = await shop.comment();
+
+    expect(await buyer.event()).toMatchObject({failureCode: 'reconnect'});
+  });
 });

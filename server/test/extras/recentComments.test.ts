@@ -3,7 +3,16 @@ import {
   PLATFORMS,
   type RecentComment,
 } from '@replywren/contract';
-import {DAY, HOUR, MESSAGE, MINUTE, ok, openShop, type Story} from '../support';
+import {
+  DAY,
+  ERRORS,
+  HOUR,
+  MESSAGE,
+  MINUTE,
+  ok,
+  openShop,
+  type Story,
+} from '../support';
 
 describe.each(PLATFORMS)('on %s', platform => {
   /** Comments that were there before the automation was. */
@@ -148,5 +157,30 @@ describe.each(PLATFORMS)('on %s', platform => {
     await answer(automation, [elsewhere]);
 
     expect(await seller.events()).toEqual([]);
+  });
+
+  test('a comment that a deleted automation missed can be answered by a new one', async () => {
+    const {seller, shop, verdicts, answer} = await withEarlierComments();
+    const earlier = await shop.automate({message: 'It is {price}'});
+    const buyer = await shop.comment('price');
+    await ok(seller.delete(`/automations/${earlier.id}`));
+    const automation = await shop.automate();
+    expect(await verdicts(automation)).toEqual({price: 'match'});
+
+    await answer(automation, [buyer]);
+
+    expect(buyer.texts()).toEqual([MESSAGE]);
+  });
+
+  test('a failed comment is not answered once a later one of that person was', async () => {
+    const {meta, shop, answer} = await withEarlierComments();
+    const automation = await shop.automate();
+    meta.script(shop.account, 'message', {error: ERRORS.otherApp});
+    const failed = await shop.comment();
+    await shop.comment('price', {from: failed.person});
+
+    await answer(automation, [failed]);
+
+    expect(failed.texts()).toEqual([MESSAGE]);
   });
 });

@@ -184,3 +184,18 @@ test('a person who tapped can be reached for 24 hours from the tap', async () =>
 
   expect(buyer.texts()).toEqual(['Follow us', MESSAGE]);
 });
+
+test('a released person is still asked to follow first', async () => {
+  const {seller, automation, miss, release} =
+    await withWaitingList('instagram');
+  await seller.edit(automation, {
+    requireFollow: true,
+    followPrompt: 'Follow us',
+  });
+  const buyer = await miss();
+
+  await release();
+
+  expect(buyer.texts()).toEqual(['Follow us']);
+  expect(await buyer.event()).toMatchObject({status: 'waiting_follow'});
+});

@@ -63,10 +63,10 @@ describe.each(PLATFORMS)('on %s', platform => {
     await seller.edit(automation, {active: true});
 
     const second = await shop.comment('price', {from: first.person});
+    expect(await second.event()).toMatchObject(ALREADY_REPLIED);
+
     stopThrottling();
     await clock.advance(10 * MINUTE);
-
-    expect(await second.event()).toMatchObject(ALREADY_REPLIED);
     expect(first.messages()).toMatchObject([{commentId: first.comment.id}]);
   });
 

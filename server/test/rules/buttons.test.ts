@@ -123,4 +123,19 @@ describe('when Instagram refuses a button', () => {
 
     expect((await shop.comment()).messages()[0].buttons).toHaveLength(1);
   });
+
+  test("a prompt is tried as text too, and the person's reply brings the message", async () => {
+    const {meta, shop} = await openShop('instagram');
+    shop.account.buttonRefusal = 'keeps_reply';
+    await shop.automate({requireFollow: true});
+    const buyer = await shop.comment();
+
+    meta.follow(buyer.person);
+    await buyer.type();
+
+    expect(buyer.texts()).toEqual([
+      expect.stringContaining('reply here'),
+      MESSAGE,
+    ]);
+  });
 });

@@ -120,4 +120,18 @@ describe('with a person waiting to follow', () => {
     expect(await buyer.event()).toMatchObject(STOPPED);
     expect(buyer.texts()).not.toContain(MESSAGE);
   });
+
+  test('a tap that a pause outlasts by a day needs another, and the wait goes on', async () => {
+    const {rig, clock, seller, automation, buyer} = await withWait();
+    await seller.edit(automation, {active: false});
+    await buyer.tap();
+    await clock.jump(DAY + MINUTE);
+
+    await seller.edit(automation, {active: true});
+    await rig.settle();
+    expect(await buyer.event()).toMatchObject({status: 'waiting_follow'});
+
+    await buyer.tap();
+    expect(buyer.texts()).toContain(MESSAGE);
+  });
 });

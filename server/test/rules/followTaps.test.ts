@@ -189,4 +189,14 @@ describe('with three waits of one person', () => {
     expect(await seller.events({status: 'waiting_follow'})).toEqual([]);
     expect(await seller.me()).toMatchObject({repliesUsed: 2});
   });
+
+  test('a typed message without a follow brings the same reminder only once', async () => {
+    const {meta, clock, buyer} = await withWaits();
+    meta.unfollow(buyer.person);
+
+    await buyer.type();
+    await clock.advance(10 * MINUTE);
+
+    expect(buyer.texts().slice(3)).toEqual([PROMPT]);
+  });
 });

@@ -133,4 +133,22 @@ describe("in a Page's feed", () => {
 
     expect(await seller.events()).toEqual([]);
   });
+
+  test("the app's reply is known by its id when Meta hides the author", async () => {
+    const {meta, seller, shop, deliverWith} = await withFeed({
+      publicReply: true,
+      publicReplyText: 'Price sent!',
+    });
+    await deliverWith({});
+    const [{id, parentId, text}] = meta.publicReplies(shop.account);
+
+    await deliverWith({
+      comment_id: id,
+      parent_id: parentId,
+      message: text,
+      from: undefined,
+    });
+
+    expect(await seller.events()).toHaveLength(1);
+  });
 });
