@@ -8,6 +8,7 @@ export type Lane = (typeof LANES)[keyof typeof LANES];
 
 export const LANE_OF_KIND = {
   find_post: LANES.direct,
+  rouse: LANES.direct,
   follow_check: LANES.paced,
   message: LANES.paced,
   prompt: LANES.paced,
@@ -27,6 +28,8 @@ export interface JobState {
   retries?: number;
   /** The text of the attempt under way. */
   text?: string;
+  /** An attempt had a button, so Meta shows no text for it. */
+  hadButton?: boolean;
   /** An unclear attempt that a look-up did not find. */
   earlier?: {attemptedAt: number; text: string};
   /** An echo or a tap that shows the attempt was delivered. */

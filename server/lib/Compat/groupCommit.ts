@@ -15,6 +15,11 @@ export interface GroupCommit {
    * event-loop turn share a commit, those asked for during it included.
    */
   write<Result>(work: () => Result): Promise<Result>;
+  /** A write for each item, in order, that takes turns with everyone else's writes. */
+  writeEach<Item, Result>(
+    items: Item[],
+    work: (item: Item) => Result,
+  ): Promise<Result[]>;
   /** From inside a write: runs `effect` if and when that write is committed. */
   afterCommit(effect: () => void): void;
   /** From inside a write: runs `undo` if that write is rolled back. */
@@ -52,9 +57,9 @@ export const createGroupCommit = (connection: Connection): GroupCommit => {
 
   const runWaiting = connection.transaction(() => {
     const deadline = performance.now() + TRANSACTION_BUDGET_MS;
-    for (const write of waiting) {
+    for (const next of waiting) {
       taken += 1;
-      runWrite(write);
+      runWrite(next);
       if (performance.now() > deadline) {
         break;
       }
@@ -82,13 +87,40 @@ export const createGroupCommit = (connection: Connection): GroupCommit => {
     effects.splice(0).forEach(effect => effect());
   };
 
+  const write: GroupCommit['write'] = work =>
+    new Promise((resolve, reject) => {
+      if (waiting.push({work, resolve, reject}) === 1) {
+        setImmediate(commit);
+      }
+    });
+
+  const writeEach = async <Item, Result>(
+    items: Item[],
+    work: (item: Item) => Result,
+  ): Promise<Result[]> => {
+    const writes: Promise<Result>[] = [];
+    // Each write asks for the next, which so joins the line behind any newcomer.
+    const askForNext = (): void => {
+      const item = items[writes.length];
+      if (item !== undefined) {
+        writes.push(
+          write(() => {
+            askForNext();
+            return work(item);
+          }),
+        );
+      }
+    };
+    askForNext();
+    for (const asked of writes) {
+      await Promise.allSettled([asked]);
+    }
+    return Promise.all(writes);
+  };
+
   return {
-    write: work =>
-      new Promise((resolve, reject) => {
-        if (waiting.push({work, resolve, reject}) === 1) {
-          setImmediate(commit);
-        }
-      }),
+    write,
+    writeEach,
     afterCommit: effect => effects.push(effect),
     onRollback: undo => undos.push(undo),
   };

@@ -7,7 +7,7 @@ export const REPLY_WINDOW = 7 * DAY;
 
 /** A prompt spends that reply; each tap then allows messages for a day. */
 export const reachableUntil = (event: EventRecord): number =>
-  event.tappedAt === null
+  event.tappedAt === null || event.promptedAt === null
     ? event.commentedAt + REPLY_WINDOW
     : event.tappedAt + DAY;
 

@@ -98,20 +98,23 @@ export const countWaitingForPace = (
 export const listQueues = (db: Database): string[] =>
   db.column('SELECT DISTINCT queue FROM outbox WHERE NOT claimed');
 
-/** Makes an automation's parked jobs and follow waits due, so that they are judged anew. */
-export const rouseJobs = (
+/** Makes the oldest of an automation's parked jobs and follow waits due, and counts them. */
+export const rouseSomeJobs = (
   db: Database,
-  queue: string,
-  automationId: string,
+  {queue, automationId}: Job,
   now: number,
-): void => {
+  limit: number,
+): number =>
   db.run(
     `UPDATE outbox SET due_at = coalesce(place_in_line, @now), place_in_line = NULL
-     WHERE queue = @queue AND NOT claimed AND due_at > @now AND automation_id = @automationId
-       AND (place_in_line IS NOT NULL OR kind = 'wait')`,
-    {queue, automationId, now},
-  );
-};
+     WHERE id IN (
+       SELECT id FROM outbox
+       WHERE queue = @queue AND lane IN (${Object.values(LANES)}) AND due_at > @now AND NOT claimed
+         AND automation_id = @automationId AND (place_in_line IS NOT NULL OR kind = 'wait')
+       ORDER BY lane, due_at LIMIT @limit
+     )`,
+    {queue, automationId, now, limit},
+  ).changes;
 
 /** Frees the claims of a server that died. A send that it began is looked up first. */
 export const recoverClaims = (db: Database, lookUpAt: number): number =>
@@ -127,7 +130,10 @@ export const deleteJobsOnChannel = (db: Database, channel: string): void => {
   db.run('DELETE FROM outbox WHERE channel = ?', channel);
 };
 
-/** A job with an event goes when its event does. */
-export const deleteEventlessJobs = (db: Database, queue: string): void => {
-  db.run('DELETE FROM outbox WHERE event_seq IS NULL AND queue = ?', queue);
+/** Drops the comments that wait to learn of their post, and have no event yet. */
+export const deleteUnloggedComments = (db: Database, queue: string): void => {
+  db.run(
+    "DELETE FROM outbox WHERE event_seq IS NULL AND queue = ? AND kind = 'find_post'",
+    queue,
+  );
 };

@@ -2,7 +2,7 @@ import {setTimeout} from 'node:timers/promises';
 import type {AccountRecord} from '../../../types/records';
 import {SECOND} from '../../Helpers/time';
 import {listAccountAutomations} from '../../Store/automations';
-import {deleteEventlessJobs} from '../../Store/outbox';
+import {deleteUnloggedComments} from '../../Store/outbox';
 import {reviewWaitingJobs, reviseAutomation} from '../automations/revision';
 import type {Context} from '../context';
 import {ownAccount} from './accounts';
@@ -26,7 +26,7 @@ export const closeConnection = (
       reviewWaitingJobs(context, automation);
     }
   }
-  deleteEventlessJobs(context.db, account.id);
+  deleteUnloggedComments(context.db, account.id);
   publishAccount(context, {
     ...account,
     status: 'disconnected',

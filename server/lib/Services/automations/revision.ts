@@ -2,8 +2,11 @@ import {isDeepStrictEqual} from 'node:util';
 import {type MatchingFields, matchingFieldsSchema} from '@replywren/contract';
 import type {AutomationRecord} from '../../../types/records';
 import {saveAutomation} from '../../Store/automations';
-import {rouseJobs} from '../../Store/outbox';
+import {rouseSomeJobs} from '../../Store/outbox';
 import type {Context} from '../context';
+import {enqueue, finish, HANDLED, type Handler} from '../outbox/jobs';
+
+const JOBS_PER_TURN = 100;
 
 const MATCHING_FIELDS = Object.keys(
   matchingFieldsSchema.shape,
@@ -11,12 +14,22 @@ const MATCHING_FIELDS = Object.keys(
 
 /** Has the outbox look again at everything that waits on this automation. */
 export const reviewWaitingJobs = (
-  {db, clock, outbox}: Context,
+  context: Context,
   {id, accountId}: AutomationRecord,
-): void => {
-  rouseJobs(db, accountId, id, clock.now());
-  outbox.wake(accountId);
-};
+): void =>
+  enqueue(context, {
+    queue: accountId,
+    kind: 'rouse',
+    automationId: id,
+    dueAt: 0,
+  });
+
+/** A viral post can leave very many jobs parked, so this one stays until all are back. */
+export const rouseJobs: Handler = (context, job) =>
+  rouseSomeJobs(context.db, job, context.clock.now(), JOBS_PER_TURN) <
+  JOBS_PER_TURN
+    ? finish(context, job)
+    : HANDLED;
 
 export const reviseAutomation = (
   context: Context,

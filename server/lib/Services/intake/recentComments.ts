@@ -162,11 +162,7 @@ export const answerComments = async (
     requeueEvent(context, taken);
     return true;
   };
-  const outcomes = await Promise.all(
-    found
-      .filter(({id}) => ticked.has(idKey(id)))
-      .reverse()
-      .map(comment => context.db.write(() => answer(comment))),
-  );
+  const oldestFirst = found.filter(({id}) => ticked.has(idKey(id))).reverse();
+  const outcomes = await context.db.writeEach(oldestFirst, answer);
   return outcomes.filter(Boolean).length;
 };

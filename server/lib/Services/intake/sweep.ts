@@ -135,10 +135,8 @@ const sweepPost = async (
     .reverse()
     .sort((a, b) => a.createdAt - b.createdAt);
 
-  await Promise.all(
-    missed.map(comment =>
-      db.write(() => takeMissedComment(context, account, comment)),
-    ),
+  await db.writeEach(missed, comment =>
+    takeMissedComment(context, account, comment),
   );
   if (wholeReading) {
     await db.write(

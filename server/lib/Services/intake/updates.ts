@@ -31,6 +31,4 @@ export const takeUpdates = (
   context: Context,
   updates: Update[],
 ): Promise<unknown> =>
-  Promise.all(
-    updates.map(update => context.db.write(() => takeUpdate(context, update))),
-  );
+  context.db.writeEach(updates, update => takeUpdate(context, update));

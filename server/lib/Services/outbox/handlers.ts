@@ -1,4 +1,5 @@
 import type {JobKind} from '../../../types/jobs';
+import {rouseJobs} from '../automations/revision';
 import {checkFollowAtComment, recheckFollow} from '../delivery/followChecks';
 import {reviewWait} from '../delivery/followWait';
 import {sendFollowUp, sendMessage} from '../delivery/messages';
@@ -11,6 +12,7 @@ import type {Handler} from './jobs';
 
 export const HANDLERS: Record<JobKind, Handler> = {
   find_post: findPost,
+  rouse: rouseJobs,
   follow_check: checkFollowAtComment,
   message: sendMessage,
   prompt: sendPrompt,

@@ -9,7 +9,7 @@ import {findClaimedJob, findFirstInLine, saveJob} from '../../Store/outbox';
 
 const CALLS_PER_QUEUE = 8;
 /** A long run of jobs that need no call is spread over several transactions. */
-const JOBS_PER_CLAIM = 100;
+const CLAIM_BUDGET_MS = 10;
 const WRITE_RETRY = SECOND;
 const STUCK_AFTER = MINUTE;
 
@@ -76,15 +76,13 @@ export const createOutbox = (
   /** Claims what can go now, and returns when the queue next needs a look. */
   const claim = (queue: Queue, now: number): number => {
     awaitingCallEnd.delete(queue.name);
+    const deadline = performance.now() + CLAIM_BUDGET_MS;
     let nextLookAt = Infinity;
-    for (
-      let lane = 0, seen = 0;
-      queue.callsInFlight < CALLS_PER_QUEUE;
-      seen++
-    ) {
+    let lane = 0;
+    while (queue.callsInFlight < CALLS_PER_QUEUE) {
       const job = findFirstInLine(db, queue.name, lane);
-      if (!job || seen === JOBS_PER_CLAIM) {
-        return job ? now : nextLookAt;
+      if (!job) {
+        break;
       }
       const step: Step =
         job.dueAt > now ? {kind: 'blocked', until: job.dueAt} : handle(job);
@@ -101,6 +99,8 @@ export const createOutbox = (
         db.afterCommit(() =>
           activity.track(makeCall(queue, job.id, step.call)),
         );
+      } else if (performance.now() > deadline) {
+        return now;
       } else {
         // The handler may have put work in a lane that was already passed.
         lane = 0;
