@@ -1,4 +1,4 @@
-import {trialSchema} from '@replywren/contract';
+import {LIMITS, trialSchema} from '@replywren/contract';
 import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -35,6 +35,7 @@ export const TrialSection = ({
         error={error ? errorText(error) : undefined}
         editable={editable}
         autoCorrect={false}
+        maxLength={LIMITS.trialComment}
         value={text}
         onChangeText={setText}
       />

@@ -5,7 +5,7 @@ import {usePosts} from '../../../lib/Hooks/usePosts';
 import {useEditing} from './editing';
 
 interface WatchedPosts {
-  /** The chosen posts, or for "all posts" those loaded so far. */
+  /** Latest first: the chosen posts, or for "all posts" those loaded so far. */
   postIds: string[];
   /** Those of them without a price or link that the texts need. */
   lacking: string[];
@@ -21,6 +21,6 @@ export const useWatchedPosts = (): WatchedPosts => {
   });
   const postIds = watchesAll
     ? (accountPosts.data ?? []).map(({id}) => id)
-    : fields.postIds;
+    : fields.postIds.toReversed();
   return {postIds, lacking: postsLackingDetails(fields, postIds), accountPosts};
 };
