@@ -37,6 +37,7 @@ export const addressed = ({event}: Task, message: OutgoingMessage): Attempt => {
   const recipient = personId ? {personId} : {commentId: event.commentId};
   return {
     text: message.text,
+    hasButton: message.button !== null,
     transmit: (api, access) =>
       api.sendMessage(access, recipient, message, tapPayloadOf(event)),
   };

@@ -15,13 +15,14 @@ export const isProof = (
   {context, job, event}: Task,
   post: OwnPost,
 ): boolean => {
-  const {text, earlier} = job.state;
+  const {text, earlier, hadButton = false} = job.state;
   const firstAttemptAt = earlier?.attemptedAt ?? job.attemptedAt;
   return (
     firstAttemptAt !== null &&
     post.createdAt >= toWholeSecond(firstAttemptAt) &&
-    (post.text === null ||
-      [text, earlier?.text].map(squeezed).includes(squeezed(post.text))) &&
+    (post.text === null
+      ? hadButton
+      : [text, earlier?.text].map(squeezed).includes(squeezed(post.text))) &&
     !isRecordedMessage(context.db, event.commenterId, post.id) &&
     !isRecordedPublicReply(context.db, post.id)
   );

@@ -17,6 +17,7 @@ import {
 
 export interface Attempt {
   text: string;
+  hasButton?: boolean;
   transmit: PlatformCall<Receipt>;
 }
 
@@ -57,7 +58,7 @@ const spendPace = ({context: {db, replyPace}, account, now}: Task): void => {
 
 const attempt = (task: WantedTask, send: Send): Step => {
   const {job, user, now} = task;
-  const {text, transmit} = send.prepare(task);
+  const {text, hasButton, transmit} = send.prepare(task);
   if (job.lane === LANES.paced) {
     spendPace(task);
   }
@@ -68,7 +69,7 @@ const attempt = (task: WantedTask, send: Send): Step => {
     {
       attemptedAt: now,
       quotaUserId: send.countsAsReply ? user.id : null,
-      state: {...job.state, text},
+      state: {...job.state, text, ...(hasButton && {hadButton: true})},
     },
   );
 };
