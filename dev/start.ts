@@ -29,7 +29,8 @@ const main = async (): Promise<void> => {
     `\n  The Replywren playground is at ${sandbox.url}\n  Ctrl-C stops it.\n`,
   );
 
-  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  // On SIGTERM, Vite ends the process by itself.
+  await once(process, 'SIGINT');
   await sandbox.stop();
 };
 

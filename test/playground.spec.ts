@@ -26,6 +26,19 @@ test('a newcomer gets a first message by doing only what the page says', async (
   await expect(playground.nextStep).toContainText('The buyer got your message');
 });
 
+test('a newcomer whose first comment gets no message is told why', async ({
+  seller,
+  playground,
+}) => {
+  const {id: accountId} = await seller.connect('Juniper Workshops');
+  await seller.automate({accountId, message: 'It is {price}'});
+  await playground.open();
+
+  await playground.comment('price');
+
+  await expect(playground.nextStep).toContainText('No price or link set');
+});
+
 test('a post published later is watched too', async ({
   page,
   seller,

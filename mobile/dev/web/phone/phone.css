@@ -27,7 +27,9 @@ body {
   background: var(--text);
   color: var(--page);
   font:
-    14px/1.35 system-ui,
+    14px/1.35 -apple-system,
+    'Segoe UI',
+    Roboto,
     sans-serif;
   text-align: start;
   overflow-wrap: anywhere;

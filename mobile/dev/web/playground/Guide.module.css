@@ -21,6 +21,11 @@
     display: flex;
     flex-wrap: wrap;
     gap: 5px 15px;
+
+    @media (width < 1100px) {
+      gap: 5px 10px;
+      font-size: 12px;
+    }
   }
 
   li {

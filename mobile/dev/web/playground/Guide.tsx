@@ -38,7 +38,12 @@ const adviceFor = (progress: Progress): ReactNode => {
         </>
       );
     case 'comment':
-      return (
+      return progress.failure ? (
+        <>
+          That comment got no message: <b>{progress.failure}</b>. Tap it under{' '}
+          <b>Activity</b> to see what to do.
+        </>
+      ) : (
         <>
           Now be the buyer: under the post below, send a comment with{' '}
           <b>{progress.word ?? 'any word'}</b> in it, and watch the messages.
@@ -47,9 +52,9 @@ const adviceFor = (progress: Progress): ReactNode => {
     case 'done':
       return (
         <>
-          <b>The buyer got your message,</b> and Activity has the record. Next,
-          edit the automation to add a button or ask for a follow, or open{' '}
-          <b>Shop</b> and see what happens when things go wrong.
+          <b>The buyer got your message.</b> A visitor is answered once per post
+          a day, so change either to go again. Try adding a button, or open{' '}
+          <b>Shop</b> to make things go wrong.
         </>
       );
   }

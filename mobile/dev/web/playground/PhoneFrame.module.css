@@ -40,6 +40,6 @@
   @media (width >= 760px) {
     position: sticky;
     top: 15px;
-    height: clamp(590px, 100vh - 30px, 870px);
+    height: clamp(550px, 100vh - 30px, 870px);
   }
 }

@@ -8,15 +8,19 @@
 }
 
 .stage {
-  display: grid;
+  display: flex;
+  flex-wrap: wrap;
   grid-area: stage;
-  grid-auto-rows: 560px;
-  grid-template-columns: repeat(auto-fit, minmax(250px, 1fr));
   gap: 15px;
+
+  > section {
+    flex: 1 1 250px;
+    height: 560px;
+  }
 }
 
 .waiting {
-  place-self: center;
+  margin: auto;
   color: var(--muted);
 }
 
@@ -30,10 +34,10 @@
 /* From here all three panels fit beside the phone, and only they scroll. */
 @media (width >= 1220px) {
   .playground {
-    height: clamp(620px, 100vh, 900px);
+    height: clamp(580px, 100vh, 900px);
   }
 
-  .stage {
-    grid-auto-rows: 100%;
+  .stage > section {
+    height: 100%;
   }
 }

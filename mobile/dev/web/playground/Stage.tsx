@@ -18,7 +18,10 @@ export const Stage = ({scene, onRelaunch}: StageProps): React.ReactNode => {
   const [shopId, setShopId] = useState<string>();
   const [handle, setHandle] = useState<string>();
 
-  const shop = scene.shops.find(({id}) => id === shopId) ?? scene.shops[0];
+  const shop =
+    scene.shops.find(({id}) => id === shopId) ??
+    scene.shops.find(({subscribed}) => subscribed) ??
+    scene.shops[0];
   const chat =
     shop?.chats.find(({visitor}) => visitor.handle === handle) ??
     shop?.chats[0];

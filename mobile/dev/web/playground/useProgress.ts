@@ -13,9 +13,10 @@ import {useStored} from './useStored';
 /** The first thing that a newcomer has yet to do. */
 export type Progress =
   | {step: 'signIn' | 'connect' | 'automate' | 'done'}
-  | {step: 'comment'; word: string | undefined};
+  | {step: 'comment'; word?: string; failure?: string | null};
 
-const POLL_MS = 1000;
+/** Each look spends four of the seller's 600 calls a minute. */
+const POLL_MS = 1500;
 
 const readProgress = async (token: string): Promise<Progress> => {
   if (token === '') {
@@ -25,10 +26,11 @@ const readProgress = async (token: string): Promise<Progress> => {
   const list = async <Item>(path: string): Promise<Item[]> =>
     (await axios.get<Page<Item>>(API_PATH + path, {headers})).data.items;
 
-  const [accounts, automations, sent] = await Promise.all([
+  const [accounts, automations, sent, [latest]] = await Promise.all([
     list<ConnectedAccount>('/accounts'),
     list<Automation>('/automations'),
     list<ReplyEvent>('/events?status=sent&limit=1'),
+    list<ReplyEvent>('/events?limit=1'),
   ]);
   if (sent.length > 0) {
     return {step: 'done'};
@@ -38,7 +40,11 @@ const readProgress = async (token: string): Promise<Progress> => {
   }
   const running = automations.find(({active}) => active);
   return running
-    ? {step: 'comment', word: running.triggerWords[0]}
+    ? {
+        step: 'comment',
+        word: running.triggerWords[0],
+        failure: latest?.failureText,
+      }
     : {step: 'automate'};
 };
 

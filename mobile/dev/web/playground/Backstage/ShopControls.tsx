@@ -23,7 +23,7 @@ interface ShopControlsProps {
 }
 
 export const ShopControls = ({
-  shop: {id: shopId, faults},
+  shop: {id: shopId, platform, faults},
 }: ShopControlsProps): React.JSX.Element => (
   <>
     <CommandRow
@@ -54,7 +54,9 @@ export const ShopControls = ({
       done="See Accounts on the phone."
       command={{act: 'removeApp', shopId}}
     />
-    {SHOP_FAULTS.map(fault => (
+    {SHOP_FAULTS.filter(
+      fault => fault !== 'refusesButtons' || platform === 'instagram',
+    ).map(fault => (
       <CommandSwitch
         key={fault}
         {...FAULT_TEXTS[fault]}
