@@ -17,7 +17,8 @@
   deleted. We erase the access tokens, profile details and reply log of that
   account or those Pages, and Meta gives you a code and a link to follow the
   request. Your Replywren sign-in, your plan, the texts of your automations and
-  your other accounts stay.
+  your other accounts stay. So does a scrambled form of the account's id, which
+  gives you those automations back if you connect it again.
 </p>
 <p>
   Disconnecting an account in the app erases its access token and keeps its

@@ -70,6 +70,7 @@
         color: var(--link);
       }
       code {
+        display: inline-block;
         padding: 5px;
         border-radius: 5px;
         background: var(--row);

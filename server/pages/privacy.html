@@ -12,14 +12,18 @@
     account.
   </li>
   <li>
-    <strong>Signing in:</strong> a scrambled form of each sign-in code and
-    session, and your phone's notification token.
+    <strong>Signing in:</strong> the address that asked for a code, and a
+    scrambled form of the code, for up to two hours. A scrambled form of your
+    session, and your phone's notification token, until you sign out or leave
+    the app unused for 90 days.
   </li>
   <li>
     <strong>Connected accounts:</strong> the id, name and picture address of
     each account or Page, the id that Meta gives you for this app, and an
     encrypted access token. We never see your password. Disconnecting erases the
     token. The rest stays with your reply log until you delete your account.
+    What a login gives us for an account that you do not connect is erased
+    within two hours.
   </li>
   <li>
     <strong>Automations:</strong> the words, messages, links and prices that you
@@ -27,8 +31,16 @@
   </li>
   <li>
     <strong>Posts:</strong> the id, date and comment count of the posts that
-    your automations watch. Our server shows captions and pictures to you
-    without storing them.
+    your automations watch, until you delete your account. Our server shows
+    captions and pictures to you without storing them.
+  </li>
+  <li>
+    <strong>Notices to you:</strong> held encrypted until they are sent, for up
+    to 7 days.
+  </li>
+  <li>
+    <strong>On your phone:</strong> your session, and a copy of your lists for
+    when you are offline. Signing out clears both.
   </li>
 </ul>
 
@@ -56,7 +68,9 @@
 </ul>
 <p>
   The seller can read and export this log. It is kept until the seller deletes
-  their account or has Meta ask us to delete it, or until you ask us.
+  their account or has Meta ask us to delete it, or until you ask us. If you do,
+  we keep only the comment's id until the comment is 7 days old, so that it is
+  not answered again.
 </p>
 
 <h2>Who else gets it</h2>
