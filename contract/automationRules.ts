@@ -106,7 +106,7 @@ export const automationSchemaFor = (
         'required',
       ]);
       // A text that is too long as typed could be of any size, so it is not filled in.
-      if (!context.issues.some(({message}) => message === 'too_long')) {
+      if (context.issues.length === 0) {
         problems.push(...lengthProblems(draft, sender));
       }
       if (draft.requireFollow && sender.platform !== 'instagram') {
