@@ -41,7 +41,7 @@ export const Tabs = (): ReactElement => {
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
         tabBarAllowFontScaling: false,
-        tabBarStyle: {height: BAR_HEIGHT + insets.bottom},
+        tabBarStyle: {height: BAR_HEIGHT + insets.bottom, paddingTop: 3},
       }}>
       <Tab.Screen
         name="Automations"
@@ -68,5 +68,5 @@ export const Tabs = (): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  label: TYPE.caption,
+  label: {...TYPE.caption, fontFamily: 'System', fontWeight: '500'},
 });

@@ -36,12 +36,14 @@ export const Banner = ({
       <Icon name={icon} size={16} color="text" />
     </View>
     <View style={styles.content}>
-      {title ? (
-        <AppText variant="small" bold>
-          {title}
-        </AppText>
-      ) : null}
-      <AppText variant="small">{text}</AppText>
+      <View style={styles.texts}>
+        {title ? (
+          <AppText variant="small" bold>
+            {title}
+          </AppText>
+        ) : null}
+        <AppText variant="small">{text}</AppText>
+      </View>
       {action && <Button kind="text" {...action} style={styles.action} />}
     </View>
   </View>
@@ -51,16 +53,18 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     gap: SPACE.sm,
-    paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.sm,
+    padding: SPACE.md,
     borderRadius: RADIUS.card,
   },
   icon: {height: TYPE.small.lineHeight, justifyContent: 'center'},
-  content: {flex: 1},
-  action: {
-    alignSelf: 'flex-start',
-    marginLeft: -SPACE.sm,
-    marginTop: -SPACE.xs,
-    marginBottom: -SPACE.sm,
+  // A short action sits beside the text, and a long one wraps under it.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACE.md,
+    rowGap: SPACE.xs,
   },
+  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 200},
+  action: {alignSelf: 'center', flexShrink: 1, margin: -SPACE.sm},
 });

@@ -39,17 +39,17 @@ export const EventRow = memo(({event, time}: EventRowProps): ReactElement => {
       </AppText>
       <View style={styles.line}>
         <StatusTag status={event.status} />
-        {reason && (
-          <AppText variant="small" numberOfLines={1} style={styles.reason}>
-            {reason}
-          </AppText>
-        )}
         <AppText
           variant="small"
           color="muted"
-          align="right"
           numberOfLines={1}
-          style={styles.automation}>
+          style={styles.fill}>
+          {reason && (
+            <>
+              <AppText variant="small">{reason}</AppText>
+              {' · '}
+            </>
+          )}
           {event.automationName}
         </AppText>
       </View>
@@ -66,6 +66,4 @@ const styles = StyleSheet.create({
   },
   line: {flexDirection: 'row', alignItems: 'center', gap: SPACE.sm},
   fill: {flex: 1},
-  reason: {flexShrink: 1},
-  automation: {flex: 1, minWidth: 45},
 });

@@ -25,5 +25,5 @@ export const RetryRow = ({error, onRetry}: RetryRowProps): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  row: {padding: SPACE.md},
+  row: {padding: SPACE.md, paddingBottom: SPACE.xs},
 });

@@ -62,6 +62,7 @@ export const TextField = ({
         )}
         <TextInput
           aria-label={label}
+          aria-disabled={input.editable === false}
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.muted}
           {...input}

@@ -7,6 +7,7 @@ import notifee, {
 } from '@notifee/react-native';
 import type {PushMessage, PushTarget} from '@replywren/contract';
 import {Platform} from 'react-native';
+import {LOGO} from '../../styles/logo';
 import type {PushPermission, PushService} from '../../types/services';
 
 /** The phone's half of a `PushService`: all but the token and the transport. */
@@ -53,7 +54,12 @@ export const createDeviceNotifications = (): DeviceNotifications => {
         title,
         body,
         data: target,
-        android: {channelId, pressAction: {id: 'default'}},
+        android: {
+          channelId,
+          smallIcon: 'ic_notification',
+          color: LOGO.tileFrom,
+          pressAction: {id: 'default'},
+        },
       });
     },
     onNotification: listener => {

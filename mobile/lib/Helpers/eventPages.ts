@@ -62,6 +62,23 @@ export const newRowsFor = (
   );
 };
 
+/** More at once would replace the screen before it could be read or tapped. */
+const MOST_ROWS_AT_ONCE = 5;
+/** Live rows lengthen the first page, which is also the offline copy. */
+const LONGEST_FIRST_PAGE = 500;
+
+/** Whether these rows are too many to add to a list that already fills the screen. */
+export const isFlood = (
+  {pages}: EventPages,
+  newRows: ReplyEvent[],
+): boolean => {
+  const listed = pages[0]?.items.length ?? 0;
+  return (
+    listed > LONGEST_FIRST_PAGE ||
+    (listed > MOST_ROWS_AT_ONCE && newRows.length > MOST_ROWS_AT_ONCE)
+  );
+};
+
 const newestFirst = (a: ReplyEvent, b: ReplyEvent): number =>
   a.id < b.id ? 1 : -1;
 

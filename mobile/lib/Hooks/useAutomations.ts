@@ -1,12 +1,7 @@
 import type {Automation} from '@replywren/contract';
-import {
-  useMutation,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
-import type {Action} from '../../types/action';
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {queryKeys} from './queryKeys';
-import {useInvalidate} from './useInvalidate';
+import {useSaveAutomation} from './useAutomation';
 import {useBackend} from './useSession';
 import {useToast} from './useToast';
 
@@ -16,17 +11,16 @@ export const useAutomations = (): UseQueryResult<Automation[]> =>
     queryFn: useBackend().listAutomations,
   });
 
-export const useSetActive = (automationId: string): Action<boolean> => {
-  const backend = useBackend();
-  const invalidate = useInvalidate();
-  return useMutation({
-    mutationFn: active => backend.updateAutomation(automationId, {active}),
-    onSuccess: () =>
-      invalidate(
-        queryKeys.automations,
-        queryKeys.waitingList,
-        queryKeys.accounts,
-      ),
-    onError: useToast().showError,
-  });
+/** The switch moves at once, and goes back if the change is not saved. */
+export const useActiveSwitch = ({
+  id,
+  active,
+}: Automation): [boolean, (active: boolean) => void] => {
+  const toast = useToast();
+  const {mutate, isPending, variables} = useSaveAutomation();
+  const saving = isPending && 'changes' in variables ? variables.changes : {};
+  return [
+    saving.active ?? active,
+    next => mutate({id, changes: {active: next}}, {onError: toast.showError}),
+  ];
 };

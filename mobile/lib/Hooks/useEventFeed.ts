@@ -8,6 +8,7 @@ import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {
   type EventPages,
   firstPageOnly,
+  isFlood,
   newRowsFor,
   withChanges,
   withNewRows,
@@ -17,18 +18,18 @@ import {queryKeys} from './queryKeys';
 import {useEventChanges} from './useLiveUpdates';
 import {useBackend} from './useSession';
 
-/** Live rows lengthen the first page. Past this, it is read afresh. */
-const LONGEST_FIRST_PAGE = 500;
-
 export interface EventFeed {
   query: UseInfiniteQueryResult<EventPages>;
-  /** How many new rows are held back until the reader returns to the top. */
+  /** How many new rows are held back until the next refresh. */
   unseen: number;
   setAtTop(atTop: boolean): void;
   refresh(): Promise<unknown>;
 }
 
-/** The activity log, kept live without moving under someone who has scrolled. */
+/**
+ * The activity log, kept live without moving under the reader.
+ * It follows one set of filters: key its component by them.
+ */
 export const useEventFeed = (filters: EventFilters): EventFeed => {
   const backend = useBackend();
   const client = useQueryClient();
@@ -36,6 +37,7 @@ export const useEventFeed = (filters: EventFilters): EventFeed => {
   const [unseen, setUnseen] = useState(0);
   const unseenIds = useRef(new Set<string>()).current;
   const unmerged = useRef(new Map<string, ReplyEvent>()).current;
+  const following = atTop && unseen === 0;
 
   const queryKey = queryKeys.events(filters);
   const query = useInfiniteQuery({
@@ -44,25 +46,32 @@ export const useEventFeed = (filters: EventFilters): EventFeed => {
     queryFn: ({pageParam}) =>
       backend.listEvents({...filters, cursor: pageParam}),
     // A static query is never refetched unasked, which would shift its rows.
-    staleTime: atTop ? 0 : 'static',
+    staleTime: following ? 0 : 'static',
     // It compares rows by position, so one new row would copy all the others.
     structuralSharing: false,
   });
 
-  const refresh = (): Promise<unknown> => {
-    unseenIds.clear();
-    setUnseen(0);
+  // A refetch reads every loaded page in turn, so those left behind are dropped.
+  const dropLaterPages = (): void => {
     client.setQueryData<EventPages>(
       queryKey,
       list => list && firstPageOnly(list),
     );
+  };
+  const onLeave = useEffectEvent(dropLaterPages);
+  useEffect(() => () => onLeave(), []);
+
+  const refresh = (): Promise<unknown> => {
+    unseenIds.clear();
+    setUnseen(0);
+    dropLaterPages();
     return query.refetch();
   };
 
   const merge = (list: EventPages): void => {
     const newRows = newRowsFor(list, unmerged, filters);
     let merged = withChanges(list, unmerged);
-    if (!atTop) {
+    if (!following || isFlood(list, newRows)) {
       newRows.forEach(row => unseenIds.add(row.id));
       setUnseen(unseenIds.size);
     } else if (newRows.length > 0) {
@@ -70,9 +79,6 @@ export const useEventFeed = (filters: EventFilters): EventFeed => {
     }
     if (merged !== list) {
       client.setQueryData(queryKey, merged);
-    }
-    if (atTop && (merged.pages[0]?.items.length ?? 0) > LONGEST_FIRST_PAGE) {
-      refresh();
     }
   };
 

@@ -9,7 +9,7 @@ import {useServices} from './useServices';
 import {useSession} from './useSession';
 
 /** A viral post sends 100 events a second. Screens hear of them in batches. */
-const BATCH_MS = 250;
+const BATCH_MS = 500;
 const RECOUNT_MS = 2000;
 
 type Audience = Set<(changes: EventChanges) => void>;

@@ -1,7 +1,7 @@
 export const signIn = {
-  headline: 'Every comment gets its answer',
+  headline: 'Turn comments into sales',
   explanation:
-    'Pick a word and write one message. Whoever comments that word on Instagram or Facebook gets it in seconds, even while you sleep.',
+    'Pick a word and write one message. Whoever comments that word on Instagram or Facebook gets it in seconds.',
   sample: {
     commentLabel: 'Comment on your post',
     comment: "Love it! What's the <word>price</word>?",

@@ -5,7 +5,7 @@ export const common: typeof english = {
   ...OUTCOME_WORDING.es,
   cancel: 'Cancelar',
   close: 'Cerrar',
-  dismiss: 'Descartar',
+  dismiss: 'Volver a la pantalla',
   done: 'Listo',
   loading: 'Cargando',
   refresh: 'Actualizar',

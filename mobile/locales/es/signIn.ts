@@ -1,9 +1,9 @@
 import type {signIn as english} from '../en/signIn';
 
 export const signIn: typeof english = {
-  headline: 'Cada comentario recibe su respuesta',
+  headline: 'De comentarios a ventas',
   explanation:
-    'Elige una palabra y escribe un mensaje. Quien la comente en Instagram o Facebook lo recibe en segundos, incluso mientras duermes.',
+    'Elige una palabra y escribe un mensaje. Quien la comente en Instagram o Facebook lo recibe en segundos.',
   sample: {
     commentLabel: 'Comentario en tu publicación',
     comment: '¡Me encanta! ¿<word>Precio</word>?',

@@ -5,7 +5,7 @@ export const common: typeof english = {
   ...OUTCOME_WORDING['pt-BR'],
   cancel: 'Cancelar',
   close: 'Fechar',
-  dismiss: 'Dispensar',
+  dismiss: 'Voltar para a tela',
   done: 'Pronto',
   loading: 'Carregando',
   refresh: 'Atualizar',

@@ -1,9 +1,9 @@
 import type {signIn as english} from '../en/signIn';
 
 export const signIn: typeof english = {
-  headline: 'Todo comentário ganha resposta',
+  headline: 'Do comentário à venda',
   explanation:
-    'Escolha uma palavra e escreva uma mensagem. Quem comentar essa palavra no Instagram ou no Facebook recebe em segundos, até enquanto você dorme.',
+    'Escolha uma palavra e escreva uma mensagem. Quem comentar essa palavra no Instagram ou no Facebook recebe em segundos.',
   sample: {
     commentLabel: 'Comentário no seu post',
     comment: 'Amei! Qual o <word>preço</word>?',

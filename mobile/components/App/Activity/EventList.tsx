@@ -56,14 +56,11 @@ export const EventList = ({
   const list = useRef<FlashListRef<ReplyEvent>>(null);
   const rows = useMemo(() => query.data && rowsOf(query.data), [query.data]);
 
-  const scrollToTop = (): void =>
+  const showNewest = (): void => {
     list.current?.scrollToOffset({offset: 0, animated: false});
-  useImperativeHandle(ref, () => ({
-    refresh: () => {
-      scrollToTop();
-      pull.onRefresh();
-    },
-  }));
+    pull.onRefresh();
+  };
+  useImperativeHandle(ref, () => ({refresh: showNewest}));
 
   const renderRow = useCallback<ListRenderItem<ReplyEvent>>(
     ({item}) => (
@@ -96,7 +93,7 @@ export const EventList = ({
             <Button
               icon="chevron-up"
               label={t('unseen', {count: unseen})}
-              onPress={scrollToTop}
+              onPress={showNewest}
               style={styles.unseen}
             />
           )}

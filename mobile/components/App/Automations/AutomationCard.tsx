@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Divider} from 'react-native-paper';
 import {useAccounts} from '../../../lib/Hooks/useAccounts';
-import {useSetActive} from '../../../lib/Hooks/useAutomations';
+import {useActiveSwitch} from '../../../lib/Hooks/useAutomations';
 import {useOnline} from '../../../lib/Hooks/useOnline';
 import {SPACE, TOUCH_TARGET} from '../../../styles/theme';
 import {AppText} from '../../Controls/AppText';
@@ -28,13 +28,10 @@ export const AutomationCard = memo(
     const {t} = useTranslation(['automations', 'common']);
     const navigation = useNavigation();
     const online = useOnline();
-    const setActive = useSetActive(id);
+    const [active, setActive] = useActiveSwitch(automation);
     const accounts = useAccounts().data;
     const account = accounts?.find(candidate => candidate.id === accountId);
     const disconnected = accounts !== undefined && !account;
-    const active = setActive.isPending
-      ? setActive.variables
-      : automation.active;
 
     return (
       <Card flush>
@@ -91,12 +88,13 @@ export const AutomationCard = memo(
           <Toggle
             label={t('toggle', {name})}
             value={active}
-            onChange={value => setActive.mutate(value)}
+            onChange={setActive}
             disabled={!online || disconnected}
-          />
-          <AppText variant="small" bold color={active ? 'text' : 'muted'}>
-            {t(active ? 'active' : 'paused')}
-          </AppText>
+            switchFirst>
+            <AppText variant="small" bold color={active ? 'text' : 'muted'}>
+              {t(active ? 'active' : 'paused')}
+            </AppText>
+          </Toggle>
           <AppText
             variant="small"
             color="muted"
@@ -118,5 +116,5 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   scope: {maxWidth: '55%'},
   menuButton: {position: 'absolute', top: SPACE.xs, right: SPACE.xs},
-  foot: {minHeight: 50, paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs},
+  foot: {paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs},
 });

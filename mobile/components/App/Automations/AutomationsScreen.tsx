@@ -76,7 +76,7 @@ export const AutomationsScreen = (): ReactElement => {
           <FlatList
             {...pull}
             data={list}
-            initialNumToRender={5}
+            initialNumToRender={4}
             renderItem={({item}) => (
               <AutomationCard automation={item} onOpenMenu={setMenuFor} />
             )}

@@ -1,6 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {SPACE} from '../../../styles/theme';
 import type {ScreenProps} from '../../../types/navigation';
@@ -12,10 +17,14 @@ import {ToastOutlet} from '../../Controls/Toast';
 import {EmailForm} from './EmailForm';
 import {SampleExchange} from './SampleExchange';
 
+/** On a shorter screen the picture would push the explanation out of view. */
+const HEIGHT_FOR_PICTURE = 630;
+
 export const WelcomeScreen = ({
   navigation,
 }: ScreenProps<'Welcome'>): ReactElement => {
   const {t} = useTranslation('signIn');
+  const {height, fontScale} = useWindowDimensions();
   return (
     <SafeAreaView style={styles.fill}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -27,7 +36,7 @@ export const WelcomeScreen = ({
                 Replywren
               </AppText>
             </View>
-            <SampleExchange />
+            {height / fontScale >= HEIGHT_FOR_PICTURE && <SampleExchange />}
             <View style={styles.promise}>
               <AppText role="heading" variant="title">
                 {t('headline')}
@@ -52,9 +61,9 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   pitch: {
     flexGrow: 1,
-    justifyContent: 'space-between',
-    gap: SPACE.lg,
+    justifyContent: 'center',
     padding: SPACE.lg,
+    paddingBottom: SPACE.sm,
   },
   brand: {flexDirection: 'row', alignItems: 'center', gap: SPACE.sm},
   promise: {gap: SPACE.sm},
