@@ -23,18 +23,33 @@ const inboxOf = (it: Case) => it.meta.messagesTo(authorOf(it));
 const privateReplyOf = (it: Case) =>
   inboxOf(it).find(({commentId}) => commentId === it.comment.id);
 
-/** Whether the server had no way to learn what became of a send. */
-const wasOutOfSight = ({meta, comment}: Case) => {
-  const calls = meta
+const callsSince = (meta: MetaStandIn, comment: Comment) =>
+  meta
     .calls(meta.world.accountOf(comment))
     .filter(({receivedAt}) => receivedAt >= comment.createdAt);
-  const lookUps = calls.filter(
+
+export const countLookUps = (meta: MetaStandIn, comment: Comment) =>
+  callsSince(meta, comment).filter(
     ({kind, path, params}) =>
       params.user_id === comment.personId ||
       (kind === 'replies' && path.includes(comment.parentId ?? comment.id)),
-  );
-  return lookUps.length >= 3 || calls.some(({kind}) => kind === 'unsubscribe');
-};
+  ).length;
+
+/** Whether the server had no way to learn what became of a send. */
+const wasOutOfSight = ({meta, comment}: Case) =>
+  countLookUps(meta, comment) >= 3 ||
+  callsSince(meta, comment).some(({kind}) => kind === 'unsubscribe');
+
+/** On a second try, the seller's own private reply passes for ours. It is a stated limit. */
+const wasOvertakenByHand = (meta: MetaStandIn, comment: Comment) =>
+  meta.world.messages
+    .by('person', comment.personId!)
+    .some(
+      ({author, commentId}) => author === 'seller' && commentId === comment.id,
+    ) &&
+  callsSince(meta, comment).filter(({params}) =>
+    params.recipient?.includes(comment.id),
+  ).length > 1;
 
 const GROUNDS: Partial<Record<FailureCode, (it: Case) => unknown>> = {
   already_replied: ({theirs}) => theirs.length > 1,
@@ -43,7 +58,8 @@ const GROUNDS: Partial<Record<FailureCode, (it: Case) => unknown>> = {
   unconfirmed: it =>
     it.comment.anonymous ||
     wasOutOfSight(it) ||
-    !isOffer(privateReplyOf(it) ?? {text: ''}),
+    (countLookUps(it.meta, it.comment) >= 2 &&
+      !isOffer(privateReplyOf(it) ?? {text: ''})),
 };
 
 const BREACHES: Record<string, (it: Case) => unknown> = {
@@ -107,6 +123,9 @@ export const audit = async (
     const theirs = events.filter(
       other => commentOf(other).personId === comment.personId,
     );
+    if (theirs.some(each => wasOvertakenByHand(meta, commentOf(each)))) {
+      return [];
+    }
     return Object.entries(BREACHES)
       .filter(([, isBreach]) => isBreach({meta, event, comment, theirs}))
       .map(

@@ -135,11 +135,12 @@ const loseToken = interruption((market, stall) => {
   return comment(market, stall);
 }, reconnect);
 
-const messageByHand: Act = ({rig, dice}, {comments}) => {
-  const chosen = dice.pick(comments.slice(-5));
-  return (
-    chosen?.privateReply === 'open' && rig.meta.messageByHand(chosen, 'Hello!')
-  );
+const messageByHand: Act = async ({rig, dice}, stall) => {
+  const chosen = dice.pick(stall.comments.slice(-5));
+  if (chosen?.privateReply === 'open') {
+    await rig.meta.messageByHand(chosen, 'Hello!');
+    stall.unheard = stall.unheard.filter(each => each !== chosen);
+  }
 };
 
 const block: Act = (market, stall) =>
