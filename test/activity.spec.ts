@@ -85,11 +85,14 @@ test('the export holds the filtered log, with a formula kept as text', async ({
 test('new replies do not move the list under someone who has scrolled', async ({
   page,
   seller,
+  playground,
   phone,
 }) => {
   for (let number = 1; number <= 20; number++) {
     await seller.receiveComment('price', {handle: `buyer${number}`});
   }
+  await playground.open();
+  await phone.openTab('Activity');
   await phone.reply('@buyer20').hover();
   await expect(async () => {
     await page.mouse.wheel(0, 3000);

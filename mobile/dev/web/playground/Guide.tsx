@@ -1,5 +1,5 @@
 import type {Session} from '@replywren/contract';
-import type {ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {Logo} from '../../../components/Controls/Logo';
 import {useTestLogin} from './control';
 import {Button} from './Controls/Button';
@@ -64,7 +64,7 @@ interface GuideProps {
   onTestLogin: (session: Session) => void;
 }
 
-export const Guide = ({onTestLogin}: GuideProps): React.JSX.Element => {
+export const Guide = ({onTestLogin}: GuideProps): ReactElement => {
   const progress = useProgress();
   const testLogin = useTestLogin(onTestLogin);
 

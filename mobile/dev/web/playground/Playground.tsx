@@ -1,5 +1,5 @@
 import type {Session} from '@replywren/contract';
-import {useReducer} from 'react';
+import {type ReactElement, useReducer} from 'react';
 import {phoneState} from '../phoneState';
 import {useScene} from './control';
 import {Guide} from './Guide';
@@ -7,7 +7,7 @@ import {PhoneFrame} from './PhoneFrame';
 import styles from './Playground.module.css';
 import {Stage} from './Stage';
 
-export const Playground = (): React.JSX.Element => {
+export const Playground = (): ReactElement => {
   const scene = useScene();
   const [launch, relaunchApp] = useReducer((count: number) => count + 1, 0);
 

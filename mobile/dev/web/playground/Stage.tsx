@@ -1,5 +1,5 @@
 import type {Scene} from '@replywren/contract/dev/playground';
-import {useState} from 'react';
+import {type ReactNode, useState} from 'react';
 import {Backstage} from './Backstage/Backstage';
 import {Feed} from './Buyer/Feed';
 import {Messages} from './Buyer/Messages';
@@ -14,7 +14,7 @@ interface StageProps {
 }
 
 /** The other side of the story, for one shop and one visitor at a time. */
-export const Stage = ({scene, onRelaunch}: StageProps): React.ReactNode => {
+export const Stage = ({scene, onRelaunch}: StageProps): ReactNode => {
   const [shopId, setShopId] = useState<string>();
   const [handle, setHandle] = useState<string>();
 

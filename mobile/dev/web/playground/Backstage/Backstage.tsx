@@ -1,5 +1,5 @@
 import type {InboxMail, Shop} from '@replywren/contract/dev/playground';
-import {useSyncExternalStore} from 'react';
+import {type ReactElement, useSyncExternalStore} from 'react';
 import type {Unsubscribe} from '../../../../types/services';
 import styles from './Backstage.module.css';
 import {Mailbox} from './Mailbox';
@@ -22,7 +22,7 @@ export const Backstage = ({
   mails,
   shop,
   onRelaunch,
-}: BackstageProps): React.JSX.Element => {
+}: BackstageProps): ReactElement => {
   const hash = useSyncExternalStore(watchHash, () => location.hash);
   const tabs = [
     {href: '#mailbox', label: 'Mailbox', content: <Mailbox mails={mails} />},

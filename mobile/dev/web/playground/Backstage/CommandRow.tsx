@@ -1,4 +1,5 @@
 import type {Command} from '@replywren/contract/dev/playground';
+import type {ReactElement} from 'react';
 import {useCommand} from '../control';
 import {Button} from '../Controls/Button';
 import {Problem} from '../Controls/Problem';
@@ -19,7 +20,7 @@ export const CommandRow = ({
   hint,
   done,
   command,
-}: CommandRowProps): React.JSX.Element => {
+}: CommandRowProps): ReactElement => {
   const {mutate, reset, isSuccess, error} = useCommand();
   return (
     <div role="group" aria-label={label}>

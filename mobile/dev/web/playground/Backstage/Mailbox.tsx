@@ -1,5 +1,5 @@
-import {faEnvelope} from '@fortawesome/free-solid-svg-icons/faEnvelope';
 import type {InboxMail} from '@replywren/contract/dev/playground';
+import type {ReactNode} from 'react';
 import {Empty} from '../Controls/Empty';
 import styles from './Backstage.module.css';
 
@@ -7,9 +7,9 @@ interface MailboxProps {
   mails: InboxMail[];
 }
 
-export const Mailbox = ({mails}: MailboxProps): React.ReactNode =>
+export const Mailbox = ({mails}: MailboxProps): ReactNode =>
   mails.length === 0 ? (
-    <Empty icon={faEnvelope}>
+    <Empty icon="mail">
       Mail to any address lands here: sign-in codes, and notices to the seller.
     </Empty>
   ) : (

@@ -1,3 +1,4 @@
+import type {ReactElement} from 'react';
 import {phoneState} from '../../phoneState';
 import {Button} from '../Controls/Button';
 import {Row} from '../Controls/Row';
@@ -9,7 +10,7 @@ interface PhoneControlsProps {
 
 export const PhoneControls = ({
   onRelaunch,
-}: PhoneControlsProps): React.JSX.Element => (
+}: PhoneControlsProps): ReactElement => (
   <>
     <PhoneSetting
       label="Purchases"

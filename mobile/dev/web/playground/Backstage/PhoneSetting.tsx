@@ -1,3 +1,4 @@
+import type {ReactElement} from 'react';
 import type {Stored} from '../../phoneState';
 import {Row} from '../Controls/Row';
 import {Select} from '../Controls/Select';
@@ -17,7 +18,7 @@ export const PhoneSetting = <Value extends string>({
   setting,
   options,
   onChanged,
-}: PhoneSettingProps<Value>): React.JSX.Element => {
+}: PhoneSettingProps<Value>): ReactElement => {
   const value = useStored(setting);
 
   const change = (chosen: Value): void => {

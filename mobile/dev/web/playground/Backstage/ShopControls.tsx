@@ -3,6 +3,7 @@ import {
   SHOP_FAULTS,
   type ShopFault,
 } from '@replywren/contract/dev/playground';
+import type {ReactElement} from 'react';
 import {CommandSwitch} from '../Controls/CommandSwitch';
 import {CommandRow} from './CommandRow';
 
@@ -24,7 +25,7 @@ interface ShopControlsProps {
 
 export const ShopControls = ({
   shop: {id: shopId, platform, faults},
-}: ShopControlsProps): React.JSX.Element => (
+}: ShopControlsProps): ReactElement => (
   <>
     <CommandRow
       label="Publish a post"

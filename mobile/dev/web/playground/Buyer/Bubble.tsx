@@ -1,4 +1,5 @@
 import type {ChatMessage} from '@replywren/contract/dev/playground';
+import type {ReactElement} from 'react';
 import styles from './Messages.module.css';
 
 interface BubbleProps {
@@ -9,7 +10,7 @@ interface BubbleProps {
 export const Bubble = ({
   message: {fromShop, text, button},
   onTap,
-}: BubbleProps): React.JSX.Element => (
+}: BubbleProps): ReactElement => (
   <article
     aria-label={fromShop ? 'From the shop' : 'From the visitor'}
     className={fromShop ? styles.bubble : styles.ownBubble}>

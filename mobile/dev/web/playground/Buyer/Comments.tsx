@@ -1,4 +1,5 @@
 import type {ShopComment} from '@replywren/contract/dev/playground';
+import type {ReactNode} from 'react';
 import styles from './Feed.module.css';
 
 interface CommentsProps {
@@ -6,7 +7,7 @@ interface CommentsProps {
   comments: ShopComment[];
 }
 
-export const Comments = ({label, comments}: CommentsProps): React.ReactNode =>
+export const Comments = ({label, comments}: CommentsProps): ReactNode =>
   comments.length > 0 && (
     <ul aria-label={label} className={styles.comments}>
       {comments.map(({id, author, text, replies}) => (

@@ -1,5 +1,5 @@
 import type {Command} from '@replywren/contract/dev/playground';
-import {type SyntheticEvent, useState} from 'react';
+import {type ReactElement, type SyntheticEvent, useState} from 'react';
 import {useCommand} from '../control';
 import {Button} from '../Controls/Button';
 import {Problem} from '../Controls/Problem';
@@ -16,7 +16,7 @@ export const Composer = ({
   label,
   suggestions,
   commandFor,
-}: ComposerProps): React.JSX.Element => {
+}: ComposerProps): ReactElement => {
   const [text, setText] = useState('');
   const {mutate, error} = useCommand();
 

@@ -1,5 +1,5 @@
 import type {Shop, Visitor} from '@replywren/contract/dev/playground';
-import {useState} from 'react';
+import {type ReactNode, useState} from 'react';
 import {Comments} from './Comments';
 import {Composer} from './Composer';
 import styles from './Feed.module.css';
@@ -12,7 +12,7 @@ interface FeedProps {
   visitor: Visitor;
 }
 
-export const Feed = ({shop, visitor}: FeedProps): React.ReactNode => {
+export const Feed = ({shop, visitor}: FeedProps): ReactNode => {
   const [shown, setShown] = useState(0);
   const post = shop.posts[shown];
 

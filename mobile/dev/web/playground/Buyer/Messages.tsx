@@ -1,5 +1,5 @@
-import {faPaperPlane} from '@fortawesome/free-solid-svg-icons/faPaperPlane';
 import type {Chat, Shop} from '@replywren/contract/dev/playground';
+import type {ReactElement} from 'react';
 import {useCommand} from '../control';
 import {CommandSwitch} from '../Controls/CommandSwitch';
 import {Empty} from '../Controls/Empty';
@@ -17,7 +17,7 @@ interface MessagesProps {
 export const Messages = ({
   shop,
   chat: {visitor, follows, blocks, messages},
-}: MessagesProps): React.JSX.Element => {
+}: MessagesProps): ReactElement => {
   const tap = useCommand();
   const who = {shopId: shop.id, handle: visitor.handle};
 
@@ -39,7 +39,7 @@ export const Messages = ({
       </div>
       <Thread label="Conversation" length={messages.length}>
         {messages.length === 0 ? (
-          <Empty icon={faPaperPlane}>
+          <Empty icon="send">
             {shop.subscribed
               ? `Comment on a post, and the answer from ${shop.name} lands here.`
               : `Once ${shop.name} is connected, its answers to ${visitor.name} land here.`}

@@ -1,4 +1,4 @@
-import {type ReactNode, useEffect, useRef} from 'react';
+import {type ReactElement, type ReactNode, useEffect, useRef} from 'react';
 import styles from './Thread.module.css';
 
 interface ThreadProps {
@@ -12,7 +12,7 @@ export const Thread = ({
   label,
   length,
   children,
-}: ThreadProps): React.JSX.Element => {
+}: ThreadProps): ReactElement => {
   const thread = useRef<HTMLDivElement>(null);
 
   useEffect(() => {

@@ -1,16 +1,20 @@
-import type {IconDefinition} from '@fortawesome/fontawesome-svg-core';
-import {FontAwesomeIcon} from '@fortawesome/react-native-fontawesome';
-import type {ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
+import {type IconName, ICONS} from '../../../../styles/icons';
 import styles from './controls.module.css';
 
 interface EmptyProps {
-  icon: IconDefinition;
+  icon: IconName;
   children: ReactNode;
 }
 
-export const Empty = ({icon, children}: EmptyProps): React.JSX.Element => (
-  <div className={styles.empty}>
-    <FontAwesomeIcon icon={icon} size={24} color="var(--muted)" />
-    <p>{children}</p>
-  </div>
-);
+export const Empty = ({icon, children}: EmptyProps): ReactElement => {
+  const [width, height, , , outline] = ICONS[icon].icon;
+  return (
+    <div className={styles.empty}>
+      <svg aria-hidden viewBox={`0 0 ${width} ${height}`}>
+        <path d={String(outline)} />
+      </svg>
+      <p>{children}</p>
+    </div>
+  );
+};

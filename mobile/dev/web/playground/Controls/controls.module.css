@@ -106,4 +106,10 @@
   color: var(--muted);
   text-align: center;
   text-wrap: balance;
+
+  svg {
+    height: 24px;
+    overflow: visible;
+    fill: currentColor;
+  }
 }
