@@ -13,7 +13,7 @@ import {playHistory} from './shopHistory';
 
 const FOLDER = path.join(__dirname, '../docs/screenshots');
 
-/** Fixed, so that a picture changes only when its screen does. */
+/** Fixed, so that the dates in the pictures stay the same. */
 const OPENING_DAY = Date.UTC(2026, 10, 2, 14);
 
 /** Saves the first picture that equals the one before it: nothing moves any more. */

@@ -1,4 +1,5 @@
 import type {Command} from '@replywren/contract/dev/playground';
+import type {ReactElement} from 'react';
 import {useCommand} from '../control';
 import styles from './controls.module.css';
 
@@ -15,7 +16,7 @@ export const CommandSwitch = ({
   hint,
   on,
   commandFor,
-}: CommandSwitchProps): React.JSX.Element => {
+}: CommandSwitchProps): ReactElement => {
   const {mutate} = useCommand();
   return (
     <button

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import styles from './controls.module.css';
 
 interface PanelProps {
@@ -7,11 +7,7 @@ interface PanelProps {
   children: ReactNode;
 }
 
-export const Panel = ({
-  title,
-  picker,
-  children,
-}: PanelProps): React.JSX.Element => (
+export const Panel = ({title, picker, children}: PanelProps): ReactElement => (
   <section aria-label={title} className={styles.panel}>
     <header>
       <h2>{title}</h2>

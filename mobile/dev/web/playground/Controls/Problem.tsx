@@ -1,10 +1,11 @@
+import type {ReactNode} from 'react';
 import styles from './controls.module.css';
 
 interface ProblemProps {
   error: Error | null;
 }
 
-export const Problem = ({error}: ProblemProps): React.ReactNode =>
+export const Problem = ({error}: ProblemProps): ReactNode =>
   error && (
     <p role="alert" className={styles.problem}>
       {error.message}

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import styles from './controls.module.css';
 
 interface RowProps {
@@ -8,7 +8,7 @@ interface RowProps {
 }
 
 /** A control, with its name and effect beside it. */
-export const Row = ({label, hint, children}: RowProps): React.JSX.Element => (
+export const Row = ({label, hint, children}: RowProps): ReactElement => (
   <div className={styles.row}>
     <span>
       {label}

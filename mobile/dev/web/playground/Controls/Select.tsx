@@ -1,3 +1,5 @@
+import type {ReactElement} from 'react';
+
 interface SelectProps<Value> {
   label: string;
   value: Value;
@@ -10,7 +12,7 @@ export const Select = <Value extends string>({
   value,
   options,
   onChange,
-}: SelectProps<Value>): React.JSX.Element => (
+}: SelectProps<Value>): ReactElement => (
   <select
     aria-label={label}
     value={value}
