@@ -84,7 +84,7 @@ export interface Receipt {
 export interface OwnPost {
   id: string;
   createdAt: number;
-  /** Null when Meta shows none, as for a message with a button. */
+  /** Empty for a photo or a message with a button. Null when Meta does not say. */
   text: string | null;
 }
 

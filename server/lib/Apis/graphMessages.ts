@@ -2,15 +2,7 @@ import type {OutgoingMessage} from '@replywren/contract';
 import * as z from 'zod/mini';
 import type {PlatformApi, Receipt} from '../../types/platform';
 import {type Graph, mapResult} from './graphClient';
-import {
-  graphTime,
-  mapped,
-  maybe,
-  maybeText,
-  metaId,
-  pageOf,
-  withId,
-} from './graphShapes';
+import {graphTime, mapped, maybe, metaId, pageOf, withId} from './graphShapes';
 
 type Messages = Pick<PlatformApi, 'sendMessage' | 'listOwnMessages'>;
 
@@ -39,7 +31,7 @@ const conversation = z.object({
         id: metaId,
         created_time: graphTime,
         from: maybe(withId),
-        message: maybeText,
+        message: maybe(z.string()),
       }),
     ),
   }),

@@ -96,7 +96,7 @@ describe.each(PLATFORMS)('on %s', platform => {
     );
 
     expect(await lookUp()).toEqual([
-      {id: second.id, createdAt: clock.now(), text: null},
+      {id: second.id, createdAt: clock.now(), text: ''},
       {id: first.id, createdAt: clock.now(), text: TEXT.text},
     ]);
   });

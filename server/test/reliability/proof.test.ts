@@ -102,6 +102,28 @@ test.each([
   },
 );
 
+test('when Meta tells no texts at all, a new message in the conversation is proof', async () => {
+  const {meta, clock, shop} = await openQuietShop();
+  await shop.automate();
+  const data = [
+    {
+      id: 'untold',
+      created_time: new Date(clock.now()),
+      from: {id: shop.account.id},
+    },
+  ];
+  meta.script(shop.account, 'message', WENT_OUT);
+  meta.script(shop.account, 'conversation', {
+    raw: {status: 200, body: JSON.stringify({messages: {data}})},
+  });
+
+  const buyer = await shop.comment();
+  await clock.advance(10 * SECOND);
+
+  expect(meta.calls(shop.account, 'message')).toHaveLength(1);
+  expect(await buyer.event()).toMatchObject({status: 'sent'});
+});
+
 describe('an echo that comes after the look-up found nothing', () => {
   const missOneMessage = async () => {
     const scene = await openQuietShop();

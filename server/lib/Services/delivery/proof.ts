@@ -15,14 +15,14 @@ export const isProof = (
   {context, job, event}: Task,
   post: OwnPost,
 ): boolean => {
-  const {text, earlier, hadButton = false} = job.state;
+  const {text, earlier, hadButton} = job.state;
+  const ourTexts = [text, earlier?.text, hadButton ? '' : undefined];
   const firstAttemptAt = earlier?.attemptedAt ?? job.attemptedAt;
   return (
     firstAttemptAt !== null &&
     post.createdAt >= toWholeSecond(firstAttemptAt) &&
-    (post.text === null
-      ? hadButton
-      : [text, earlier?.text].map(squeezed).includes(squeezed(post.text))) &&
+    (post.text === null ||
+      ourTexts.map(squeezed).includes(squeezed(post.text))) &&
     !isRecordedMessage(context.db, event.commenterId, post.id) &&
     !isRecordedPublicReply(context.db, post.id)
   );
@@ -30,9 +30,7 @@ export const isProof = (
 
 /** The text can be edited between two tries, and the log must show the one that arrived. */
 export const withText = (task: Task, text: string | null): Task =>
-  text === null
-    ? task
-    : {...task, job: {...task.job, state: {...task.job.state, text}}};
+  text ? {...task, job: {...task.job, state: {...task.job.state, text}}} : task;
 
 /** An echo can come before its call returns, or after a look-up has found nothing. */
 export const takeEcho = (
@@ -44,7 +42,10 @@ export const takeEcho = (
   const job =
     jobs.find(({attemptedAt}) => attemptedAt !== null) ??
     jobs.find(({state}) => state.earlier);
-  if (!job || !isProof(readTask(context, job), echo)) {
+  if (
+    !job ||
+    !isProof(readTask(context, job), {...echo, text: echo.text ?? ''})
+  ) {
     return;
   }
   const text = echo.text ?? job.state.text;
