@@ -44,6 +44,8 @@ export interface JobState {
   unasked?: boolean;
   /** A comment that waits to learn whether its post is the next post. */
   comment?: Comment;
+  /** That comment met a dead connection, so it joins the waiting list. */
+  missedOut?: boolean;
   /** A mail or a push, sealed, and when it stops being worth sending. */
   sealed?: string;
   expiresAt?: number;

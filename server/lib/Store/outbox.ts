@@ -98,23 +98,35 @@ export const countWaitingForPace = (
 export const listQueues = (db: Database): string[] =>
   db.column('SELECT DISTINCT queue FROM outbox WHERE NOT claimed');
 
-/** Makes the oldest of an automation's parked jobs and follow waits due, and counts them. */
-export const rouseSomeJobs = (
+// Naming the lanes lets the index skip to `@after` in each.
+const someJobsOfAutomation = (condition: string): string => `
+  SELECT id FROM outbox
+  WHERE queue = @queue AND lane IN (${Object.values(LANES)}) AND due_at > @after AND NOT claimed
+    AND automation_id = @automationId AND ${condition}
+  ORDER BY lane, due_at LIMIT 100`;
+
+/** Returns a few of an automation's parked jobs to their places. False when none is left. */
+export const unparkSomeJobs = (
   db: Database,
   {queue, automationId}: Job,
   now: number,
-  limit: number,
-): number =>
+): boolean =>
   db.run(
-    `UPDATE outbox SET due_at = coalesce(place_in_line, @now), place_in_line = NULL
-     WHERE id IN (
-       SELECT id FROM outbox
-       WHERE queue = @queue AND lane IN (${Object.values(LANES)}) AND due_at > @now AND NOT claimed
-         AND automation_id = @automationId AND (place_in_line IS NOT NULL OR kind = 'wait')
-       ORDER BY lane, due_at LIMIT @limit
-     )`,
-    {queue, automationId, now, limit},
-  ).changes;
+    `UPDATE outbox SET due_at = place_in_line, place_in_line = NULL
+     WHERE id IN (${someJobsOfAutomation('place_in_line IS NOT NULL')})`,
+    {queue, automationId, after: now},
+  ).changes > 0;
+
+/** Moves a few of an automation's jobs to the head of their lanes. False when none is left. */
+export const hastenSomeJobs = (
+  db: Database,
+  {queue, automationId}: Job,
+): boolean =>
+  db.run(
+    `UPDATE outbox SET due_at = 0, place_in_line = NULL
+     WHERE id IN (${someJobsOfAutomation('attempted_at IS NULL')})`,
+    {queue, automationId, after: 0},
+  ).changes > 0;
 
 /** Frees the claims of a server that died. A send that it began is looked up first. */
 export const recoverClaims = (db: Database, lookUpAt: number): number =>

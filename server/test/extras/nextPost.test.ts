@@ -82,4 +82,20 @@ describe.each(PLATFORMS)('"my next post" on %s', platform => {
 
     expect(await buyer.event()).toMatchObject({failureCode: 'reconnect'});
   });
+
+  test('puts a comment that met a dead connection on the waiting list', async () => {
+    const {meta, clock, seller, shop, publishLater} = await beforeLaunch();
+    const launch = await publishLater();
+    meta.revokeToken(shop.account);
+    const buyer = await shop.comment('price', {on: launch});
+
+    await clock.advance(MINUTE);
+    await seller.connect(shop.account);
+    await clock.advance(10 * MINUTE);
+
+    expect(buyer.texts()).toEqual([]);
+    expect(await seller.list('/waiting-list')).toMatchObject([
+      {commentId: buyer.comment.id, failureCode: 'reconnect'},
+    ]);
+  });
 });

@@ -135,3 +135,19 @@ describe('with a person waiting to follow', () => {
     expect(buyer.texts()).toContain(MESSAGE);
   });
 });
+
+test("deleting skips comments that wait behind another automation's", async () => {
+  const {rig, seller, shop} = await openShop('instagram', {
+    settings: {HOURLY_REPLY_CAP: '1'},
+  });
+  await shop.automate();
+  const guide = await shop.automate({triggerWords: ['guide']});
+  const [, ahead] = await shop.crowd(2);
+  const behind = await shop.comment('guide');
+
+  await seller.delete(`/automations/${guide.id}`);
+  await rig.settle();
+
+  expect(await ahead!.event()).toMatchObject({status: 'queued'});
+  expect(await behind.event()).toMatchObject({failureCode: 'stopped'});
+});

@@ -1,12 +1,11 @@
 import {isDeepStrictEqual} from 'node:util';
 import {type MatchingFields, matchingFieldsSchema} from '@replywren/contract';
 import type {AutomationRecord} from '../../../types/records';
-import {saveAutomation} from '../../Store/automations';
-import {rouseSomeJobs} from '../../Store/outbox';
+import {findAccount} from '../../Store/accounts';
+import {findAutomation, saveAutomation} from '../../Store/automations';
+import {hastenSomeJobs, unparkSomeJobs} from '../../Store/outbox';
 import type {Context} from '../context';
 import {enqueue, finish, HANDLED, type Handler} from '../outbox/jobs';
-
-const JOBS_PER_TURN = 100;
 
 const MATCHING_FIELDS = Object.keys(
   matchingFieldsSchema.shape,
@@ -24,12 +23,30 @@ export const reviewWaitingJobs = (
     dueAt: 0,
   });
 
-/** A viral post can leave very many jobs parked, so this one stays until all are back. */
-export const rouseJobs: Handler = (context, job) =>
-  rouseSomeJobs(context.db, job, context.clock.now(), JOBS_PER_TURN) <
-  JOBS_PER_TURN
-    ? finish(context, job)
-    : HANDLED;
+/** The automation, unless the seller has deleted it, moved it or disconnected. */
+export const findAutomationInForce = (
+  {db}: Context,
+  accountId: string,
+  id: string,
+): AutomationRecord | undefined => {
+  const automation = findAutomation(db, id);
+  return automation?.accountId === accountId &&
+    findAccount(db, accountId)?.status !== 'disconnected'
+    ? automation
+    : undefined;
+};
+
+/** A viral post can leave very many jobs to move, so this one stays until all are. */
+export const rouseJobs: Handler = (context, job) => {
+  const movedSome = findAutomationInForce(
+    context,
+    job.queue,
+    job.automationId ?? '',
+  )
+    ? unparkSomeJobs(context.db, job, context.clock.now())
+    : hastenSomeJobs(context.db, job);
+  return movedSome ? HANDLED : finish(context, job);
+};
 
 export const reviseAutomation = (
   context: Context,

@@ -8,11 +8,11 @@ import type {
   UserRecord,
 } from '../../../types/records';
 import {findAccount} from '../../Store/accounts';
-import {findAutomation} from '../../Store/automations';
 import {findEvent} from '../../Store/events';
 import {listJobsOnChannel} from '../../Store/outbox';
 import {getUser} from '../../Store/users';
 import {callPlatform, type PlatformCall} from '../accounts/platformCalls';
+import {findAutomationInForce} from '../automations/revision';
 import type {Context} from '../context';
 import {failEvent} from '../log/eventChanges';
 import {finish} from '../outbox/jobs';
@@ -55,9 +55,6 @@ export const readTask = (context: Context, job: Job): Task => {
   if (!event || !account) {
     throw new Error(`Job ${job.id} has outlived its event or account`);
   }
-  const automation = findAutomation(db, event.automationId);
-  const isInForce =
-    automation?.accountId === account.id && account.status !== 'disconnected';
   return {
     context,
     now: clock.now(),
@@ -65,7 +62,7 @@ export const readTask = (context: Context, job: Job): Task => {
     event,
     account,
     user: getUser(db, event.userId),
-    automation: isInForce ? automation : undefined,
+    automation: findAutomationInForce(context, account.id, event.automationId),
   };
 };
 

@@ -106,7 +106,7 @@ const learnAboutPost = async (
 /** Holds a comment until it is known whether its post is the seller's next post. */
 export const findPost: Handler = (context, job) => {
   const {db, clock} = context;
-  const {comment} = job.state;
+  const {comment, missedOut} = job.state;
   const account = findAccount(db, job.queue);
   if (!account || !comment) {
     return finish(context, job);
@@ -115,7 +115,8 @@ export const findPost: Handler = (context, job) => {
   const deadline = comment.createdAt + REPLY_WINDOW;
   const {publishedAt} = findPostNotes(db, account.id, comment.postId);
   if (now >= deadline || !awaitsPost(context, account.id, publishedAt)) {
-    takeComment(context, account, comment);
+    const status = missedOut ? 'needs_reconnect' : account.status;
+    takeComment(context, {...account, status}, comment);
     const isPaused =
       findAutomation(db, job.automationId ?? '')?.active === false;
     return isPaused && now < deadline
@@ -128,7 +129,7 @@ export const findPost: Handler = (context, job) => {
     takeComment(context, account, comment, sure);
     return findEventOfComment(db, account.id, comment.id)
       ? finish(context, job)
-      : retryLater(context, job);
+      : retryLater(context, {...job, state: {...job.state, missedOut: true}});
   }
   return (
     blockedUntil(account.heldUntil, now) || {

@@ -60,8 +60,8 @@ export const queueEvent = (
   if (!event) {
     return false;
   }
-  if (isRepeat) {
-    failEvent(context, event, 'already_replied');
+  if (isRepeat || account.status !== 'connected') {
+    failEvent(context, event, isRepeat ? 'already_replied' : 'reconnect');
     return false;
   }
   announceEvent(context, event);

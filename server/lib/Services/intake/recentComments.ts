@@ -24,9 +24,10 @@ import {handAnswersAmong} from './handAnswers';
 import {listNewPosts} from './nextPost';
 import {queueEvent, requeueEvent} from './queueing';
 import {
+  commentPages,
   findWatchedPosts,
-  readComments,
   type Reader,
+  type WatchedPost,
   withCommentCount,
 } from './watchedPosts';
 
@@ -61,20 +62,26 @@ const gather = async (
 
   const found: Found[] = [];
   let partial = posts.length > MOST_POSTS;
-  const isEnough = (soFar: ListedComment[]): boolean => {
-    const reachedOld = soFar.some(({createdAt}) => createdAt <= since);
-    const isFull = found.length + soFar.length >= MOST_COMMENTS;
-    partial ||= isFull && !reachedOld;
-    return reachedOld || isFull;
+  const readRecent = async (post: WatchedPost): Promise<ListedComment[]> => {
+    const comments: ListedComment[] = [];
+    for await (const page of commentPages(read, post)) {
+      comments.push(...page);
+      if (page.some(({createdAt}) => createdAt <= since)) {
+        break;
+      }
+      if (found.length + comments.length >= MOST_COMMENTS) {
+        partial = true;
+        break;
+      }
+    }
+    return comments;
   };
   await visitEach(posts.slice(0, MOST_POSTS), POSTS_AT_ONCE, async watched => {
     const post = listed.includes(watched)
       ? watched
       : await withCommentCount(read, watched);
     const comments =
-      post && post.commentCount !== 0
-        ? await readComments(read, post, isEnough)
-        : [];
+      post && post.commentCount !== 0 ? await readRecent(post) : [];
     const isAnsweredByHand = handAnswersAmong(context, account, comments);
     found.push(
       ...comments

@@ -12,9 +12,9 @@ import {takeComment} from './comments';
 import {handAnswersAmong} from './handAnswers';
 import {awaitsPost, bindNextPosts, listNewPosts} from './nextPost';
 import {
+  commentPages,
   findWatchedPosts,
   isBound,
-  readComments,
   type Reader,
   type WatchedPost,
   withCommentCount,
@@ -85,6 +85,31 @@ const takeMissedComment = (
   }
 };
 
+/** Reads back to `since`, and on past it while fewer new comments show than expected. */
+const readSince = async (
+  pages: AsyncIterable<ListedComment[]>,
+  since: number,
+  expected: number,
+): Promise<{comments: ListedComment[]; isWhole: boolean}> => {
+  const comments: ListedComment[] = [];
+  const readPages = async (): Promise<true> => {
+    let [fresh, old] = [0, 0];
+    for await (const page of pages) {
+      comments.push(...page);
+      fresh += page.filter(
+        ({createdAt}) => createdAt >= toWholeSecond(since),
+      ).length;
+      old += page.filter(({createdAt}) => createdAt < since - OVERLAP).length;
+      if (old > (fresh >= expected ? 0 : MOST_OLD_COMMENTS)) {
+        break;
+      }
+    }
+    return true;
+  };
+  // On a busy post Meta may never allow a whole reading, so part of one counts.
+  return {comments, isWhole: (await unlessReadingEnds(readPages())) ?? false};
+};
+
 const sweepPost = async (
   context: Context,
   account: AccountRecord,
@@ -112,20 +137,10 @@ const sweepPost = async (
   const expected =
     notes.commentCount === null ? 0 : (commentCount ?? 0) - notes.commentCount;
 
-  const isEnough = (soFar: ListedComment[]): boolean => {
-    const old = soFar.filter(
-      ({createdAt}) => createdAt < lastReadAt - OVERLAP,
-    ).length;
-    const fresh = soFar.filter(
-      ({createdAt}) => createdAt >= toWholeSecond(lastReadAt),
-    ).length;
-    return old > (fresh >= expected ? 0 : MOST_OLD_COMMENTS);
-  };
-
-  // On a busy post Meta may never allow a whole reading, so part of one counts.
-  const comments: ListedComment[] = [];
-  const wholeReading = await unlessReadingEnds(
-    readComments(read, post, isEnough, comments),
+  const {comments, isWhole} = await readSince(
+    commentPages(read, post),
+    lastReadAt,
+    expected,
   );
   const isAnsweredByHand = handAnswersAmong(context, account, comments);
   const missed = comments
@@ -138,7 +153,7 @@ const sweepPost = async (
   await db.writeEach(missed, comment =>
     takeMissedComment(context, account, comment),
   );
-  if (wholeReading) {
+  if (isWhole) {
     await db.write(
       () =>
         findUnchangedConnection(context, account) &&

@@ -57,23 +57,17 @@ export const withCommentCount = async (
   return found && {...post, commentCount: found.commentCount};
 };
 
-/**
- * Reads a post's comments, newest first, until `isEnough` says so or they end.
- * A caller that hands in `comments` keeps the pages read before a failure.
- */
-export const readComments = async (
+/** A post's comments, newest first. Each page costs a call, so stop when you can. */
+export async function* commentPages(
   read: Reader,
   {id, postId}: WatchedPost,
-  isEnough: (comments: ListedComment[]) => boolean,
-  comments: ListedComment[] = [],
-): Promise<ListedComment[]> => {
+): AsyncGenerator<ListedComment[]> {
   let cursor: string | undefined;
   do {
     const page = await read((api, access) =>
       api.listComments(access, id, cursor),
     );
-    comments.push(...page.items.map(comment => ({...comment, postId})));
+    yield page.items.map(comment => ({...comment, postId}));
     cursor = page.nextCursor ?? undefined;
-  } while (cursor && !isEnough(comments));
-  return comments;
-};
+  } while (cursor);
+}

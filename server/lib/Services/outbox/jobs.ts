@@ -73,7 +73,7 @@ export const requeue = (
     placeInLine: null,
     ...changes,
   });
-  if (!changes.placeInLine) {
+  if (changes.placeInLine === undefined) {
     freeChannel(context, job);
   }
   context.outbox.wake(job.queue);
