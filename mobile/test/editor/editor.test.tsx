@@ -226,6 +226,24 @@ describe('posts', () => {
     await gone('Some posts have no price yet');
   });
 
+  it('leaves prices behind when a copy moves to another account', async () => {
+    const accounts = [anAccount(), anAccount({id: 'account-2', name: 'other'})];
+    const postDetails = [{postId: 'mug', price: '$28', link: null}];
+    const server = await open(
+      'Duplicate',
+      {postDetails, requireFollow: true},
+      {accounts},
+    );
+    await press('@other, Instagram', 'radio');
+
+    expect(await save(server)).toMatchObject({
+      accountId: 'account-2',
+      name: 'Mug price (copy)',
+      postDetails: [],
+      requireFollow: true,
+    });
+  });
+
   it('brings up a post from a later page when its details block Save', async () => {
     const postDetails = [{postId: 'old', price: '€'.repeat(40), link: null}];
     const routes = {[`${POSTS}/old`]: () => aPost('old', 'Teapot')};

@@ -21,6 +21,6 @@ export const useWatchedPosts = (): WatchedPosts => {
   });
   const postIds = watchesAll
     ? (accountPosts.data ?? []).map(({id}) => id)
-    : fields.postIds.toReversed();
+    : [...fields.postIds].reverse();
   return {postIds, lacking: postsLackingDetails(fields, postIds), accountPosts};
 };
