@@ -147,7 +147,10 @@ CREATE TABLE events (
   is_repeat INTEGER NOT NULL,
   commented_at INTEGER NOT NULL,
   created_at INTEGER NOT NULL,
-  status TEXT NOT NULL CHECK (status IN ('queued', 'waiting_follow', 'sent', 'failed', 'skipped')),
+  -- Spelled with OR, because for IN SQLite builds a temporary table at each write.
+  status TEXT NOT NULL CHECK (
+    status = 'queued' OR status = 'waiting_follow' OR status = 'sent' OR status = 'failed' OR status = 'skipped'
+  ),
   failure_code TEXT,
   meta_error TEXT,
   message_sent TEXT NOT NULL DEFAULT '',
@@ -162,7 +165,9 @@ CREATE TABLE events (
   -- When it is on the waiting list.
   listed_from INTEGER,
   listed_until INTEGER,
-  public_reply_status TEXT NOT NULL DEFAULT 'none' CHECK (public_reply_status IN ('none', 'sent', 'failed')),
+  public_reply_status TEXT NOT NULL DEFAULT 'none' CHECK (
+    public_reply_status = 'none' OR public_reply_status = 'sent' OR public_reply_status = 'failed'
+  ),
   public_reply_key TEXT,
   -- Null unless the message has a counted link.
   clicks INTEGER,

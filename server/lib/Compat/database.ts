@@ -40,7 +40,7 @@ const connect = (
       PRAGMA secure_delete = ON;
       PRAGMA wal_autocheckpoint = 4000;
       PRAGMA temp_store = MEMORY;
-      PRAGMA cache_size = -48000;
+      PRAGMA cache_size = -24000;
     `);
     return connection;
   } catch (error) {
