@@ -45,7 +45,7 @@ export const Overlay = ({
             style={styles.margins}
             contentContainerStyle={[
               styles.card,
-              {backgroundColor: colors.card},
+              {backgroundColor: colors.card, borderColor: colors.rule},
               tall && styles.fill,
             ]}>
             {children}
@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 480,
     maxHeight: '100%',
+    borderWidth: 1,
     borderRadius: RADIUS.card,
   },
 });
