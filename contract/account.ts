@@ -1,7 +1,3 @@
-import * as z from 'zod/mini';
-import {platformIdField, textField} from './fields';
-import {LIMITS} from './limits';
-
 export const PLATFORMS = ['instagram', 'facebook'] as const;
 export type Platform = (typeof PLATFORMS)[number];
 
@@ -51,20 +47,3 @@ export interface Post {
   thumbnailUrl: string | null;
   createdAt: string;
 }
-
-export const connectionRequestSchema = z.object({platform: z.enum(PLATFORMS)});
-
-export const connectionChoiceSchema = z.object({
-  externalIds: z
-    .array(platformIdField)
-    .check(
-      z.minLength(1, 'required'),
-      z.maxLength(LIMITS.accountsPerUser, 'too_many'),
-    ),
-});
-
-export const accountChangeSchema = z.object({textOnly: z.boolean()});
-
-export const postsQuerySchema = z.object({cursor: z.optional(textField(2000))});
-
-export const postParamsSchema = z.object({postId: platformIdField});

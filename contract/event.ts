@@ -1,8 +1,6 @@
-import * as z from 'zod/mini';
 import type {Platform} from './account';
 import type {FailureCode, MetaError} from './failures';
-import {idField, type Page, textField, wholeNumber} from './fields';
-import {LIMITS} from './limits';
+import type {Page} from './fields';
 
 export const EVENT_STATUSES = [
   'queued',
@@ -61,17 +59,3 @@ export const foldHandle = (handle: string): string =>
     .normalize('NFKD')
     .replace(/^@|[\u0300-\u036f]/g, '')
     .toLowerCase();
-
-export const eventFiltersSchema = z.object({
-  automationId: z.optional(idField),
-  status: z.optional(z.enum(EVENT_STATUSES)),
-  /** Any part of a handle. */
-  search: z.optional(textField(100)),
-});
-export type EventFilters = z.infer<typeof eventFiltersSchema>;
-
-export const pageQuerySchema = z.object({
-  cursor: z.optional(wholeNumber(0, Number.MAX_SAFE_INTEGER)),
-  limit: z.prefault(wholeNumber(1, LIMITS.pageSize), 50),
-});
-export type PageQuery = z.infer<typeof pageQuerySchema>;

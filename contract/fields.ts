@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import {LIMITS} from './limits';
+import {placeholdersIn} from './placeholders';
 import {isWithin, tidy} from './text';
 
 // React Native's URL accepts almost anything, so the pattern is spelled out.
@@ -28,6 +29,8 @@ export const linkField = z.string().check(
   z.overwrite(completeLink),
   z.maxLength(LIMITS.link, 'too_long'),
   z.refine(link => link === '' || HTTPS_LINK.test(link), 'invalid_link'),
+  // Links are never filled in, and a placeholder must not go out as it is.
+  z.refine(link => placeholdersIn(link).length === 0, 'invalid_link'),
 );
 
 export const idField = requiredText(100);

@@ -1,14 +1,4 @@
-import * as z from 'zod/mini';
 import type {FailureCode} from './failures';
-import {idField, wholeNumber} from './fields';
-
-export const insightsQuerySchema = z.object({
-  automationId: z.optional(idField),
-  days: z.prefault(wholeNumber(1, 90), 30),
-  /** Minutes east of UTC, so that days end at the seller's midnight. */
-  utcOffset: z.prefault(wholeNumber(-840, 840), 0),
-});
-export type InsightsQuery = z.infer<typeof insightsQuerySchema>;
 
 export interface Insights {
   sent: number;

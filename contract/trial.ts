@@ -1,7 +1,4 @@
-import * as z from 'zod/mini';
-import {matchingFieldsSchema} from './automation';
-import {idField, type Page, platformIdField, textField} from './fields';
-import {LIMITS} from './limits';
+import type {Page} from './fields';
 
 export type Verdict = 'match' | 'near_miss' | 'no_match' | 'answered';
 
@@ -23,23 +20,6 @@ export interface RecentComments extends Page<RecentComment> {
   /** There were more comments than one look reads; these are the newest. */
   partial: boolean;
 }
-
-export const answerSchema = z.object({
-  commentIds: z
-    .array(platformIdField)
-    .check(
-      z.minLength(1, 'required'),
-      z.maxLength(LIMITS.answersAtOnce, 'too_many'),
-    ),
-});
-
-export const trialSchema = z.object({
-  text: textField(LIMITS.trialComment),
-  draft: matchingFieldsSchema,
-  /** The saved automation that the draft would replace. */
-  automationId: z.optional(idField),
-});
-export type Trial = z.infer<typeof trialSchema>;
 
 export interface TrialResult extends Judgement {
   /** The excluded word that kept the draft from matching. */

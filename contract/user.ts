@@ -1,6 +1,4 @@
-import * as z from 'zod/mini';
 import type {Platform} from './account';
-import {requiredText} from './fields';
 
 export const LANGUAGES = ['en', 'es', 'pt-BR'] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -54,36 +52,3 @@ export const LEGAL_PATHS = {
   terms: '/terms',
   deletion: '/data-deletion',
 } as const;
-
-export const emailField = z
-  .string()
-  .check(
-    z.trim(),
-    z.toLowerCase(),
-    z.minLength(1, 'required'),
-    z.maxLength(254, 'too_long'),
-    z.regex(
-      /^[\p{L}\p{N}.!#$%&'*+/=?^_`{|}~-]+@(?:[\p{L}\p{N}-]+\.)+[\p{L}\p{N}-]{2,}$/u,
-      'invalid_email',
-    ),
-  );
-
-export const codeRequestSchema = z.object({
-  email: emailField,
-  language: z.optional(z.enum(LANGUAGES)),
-});
-
-export const sessionRequestSchema = z.extend(codeRequestSchema, {
-  code: z.string().check(
-    z.overwrite(code => code.normalize('NFKC').replace(/[\s\p{Cf}-]/gu, '')),
-    z.length(SIGN_IN_CODE_LENGTH, 'invalid'),
-  ),
-});
-
-export const userChangeSchema = z.object({language: z.enum(LANGUAGES)});
-
-export const pushTokenSchema = z.object({
-  pushToken: z.nullable(requiredText(4096)),
-});
-
-export const receiptSchema = z.object({receipt: requiredText(100_000)});

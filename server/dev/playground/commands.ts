@@ -1,4 +1,4 @@
-import type {Command} from '@replywren/contract/dev/playground';
+import type {Command} from '@replywren/contract/dev/commands';
 import type {Account, Person} from '../meta';
 import type {Backstage} from './backstage';
 import {spendQuota} from './quota';

@@ -2,9 +2,8 @@ import {once} from 'node:events';
 import {createServer} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import type {Session} from '@replywren/contract';
+import {type Command, commandSchema} from '@replywren/contract/dev/commands';
 import {
-  type Command,
-  commandSchema,
   CONTROL_PATH,
   CONTROL_SOCKET_PATH,
   type ControlEvents,

@@ -1,9 +1,6 @@
 import type {Session} from '@replywren/contract';
-import {
-  type Command,
-  CONTROL_PATH,
-  type Scene,
-} from '@replywren/contract/dev/playground';
+import type {Command} from '@replywren/contract/dev/commands';
+import {CONTROL_PATH, type Scene} from '@replywren/contract/dev/playground';
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import axios, {type AxiosError} from 'axios';
 import {useEffect, useState} from 'react';

@@ -1,4 +1,4 @@
-import type {Command} from '@replywren/contract/dev/playground';
+import type {Command} from '@replywren/contract/dev/commands';
 import type {ReactElement} from 'react';
 import {useCommand} from '../control';
 import {Button} from '../Controls/Button';
