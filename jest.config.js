@@ -8,7 +8,11 @@ module.exports = {
       transform: {
         '^.+\\.(js|ts|tsx)$': [
           'babel-jest',
-          {configFile: require.resolve('./mobile/babel.config.js')},
+          {
+            configFile: require.resolve('./mobile/babel.config.js'),
+            // The preset leaves `import()` to Metro.
+            plugins: ['@babel/plugin-transform-dynamic-import'],
+          },
         ],
       },
       transformIgnorePatterns: [

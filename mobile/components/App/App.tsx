@@ -1,9 +1,11 @@
 import {type ReactElement, useMemo} from 'react';
 import {I18nextProvider} from 'react-i18next';
-import {StatusBar, StyleSheet, useColorScheme} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {StatusBar, StyleSheet, useColorScheme, View} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
-import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import {languageOf} from '../../lib/Helpers/language';
 import {ServicesContext} from '../../lib/Hooks/useServices';
 import {createI18n} from '../../locales';
@@ -23,23 +25,22 @@ export const App = ({services}: AppProps): ReactElement => {
   const language = languageOf(services.locale);
   const i18n = useMemo(() => createI18n(language), [language]);
   return (
-    <GestureHandlerRootView
-      style={[styles.root, {backgroundColor: theme.colors.page}]}>
+    <View style={[styles.root, {backgroundColor: theme.colors.page}]}>
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
-      <SafeAreaProvider>
-        <ServicesContext value={services}>
-          <I18nextProvider i18n={i18n}>
-            <PaperProvider theme={theme}>
-              <ToastProvider>
-                <SessionProvider>
+      <ServicesContext value={services}>
+        <I18nextProvider i18n={i18n}>
+          <ToastProvider>
+            <SessionProvider>
+              <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                <PaperProvider theme={theme}>
                   <Navigator />
-                </SessionProvider>
-              </ToastProvider>
-            </PaperProvider>
-          </I18nextProvider>
-        </ServicesContext>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+                </PaperProvider>
+              </SafeAreaProvider>
+            </SessionProvider>
+          </ToastProvider>
+        </I18nextProvider>
+      </ServicesContext>
+    </View>
   );
 };
 

@@ -14,15 +14,17 @@ import {useServices} from '../../lib/Hooks/useServices';
 import {useSession} from '../../lib/Hooks/useSession';
 import type {AppTheme} from '../../styles/theme';
 import type {RootParams} from '../../types/navigation';
-import {EditorModal} from '../Modals/Editor/EditorModal';
-import {InsightsModal} from '../Modals/Insights/InsightsModal';
-import {PlanModal} from '../Modals/Plan/PlanModal';
-import {RecentCommentsModal} from '../Modals/RecentComments/RecentCommentsModal';
-import {ReplyModal} from '../Modals/Reply/ReplyModal';
-import {WaitingListModal} from '../Modals/WaitingList/WaitingListModal';
-import {CodeScreen} from './SignIn/CodeScreen';
-import {WelcomeScreen} from './SignIn/WelcomeScreen';
+import {deferred} from './deferred';
 import {Tabs} from './Tabs';
+
+const WelcomeScreen = deferred(later => later.WelcomeScreen);
+const CodeScreen = deferred(later => later.CodeScreen);
+const EditorModal = deferred(later => later.EditorModal);
+const RecentCommentsModal = deferred(later => later.RecentCommentsModal);
+const InsightsModal = deferred(later => later.InsightsModal);
+const ReplyModal = deferred(later => later.ReplyModal);
+const WaitingListModal = deferred(later => later.WaitingListModal);
+const PlanModal = deferred(later => later.PlanModal);
 
 const Stack = createNativeStackNavigator<RootParams>();
 

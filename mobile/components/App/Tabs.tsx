@@ -2,7 +2,7 @@ import {
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
-import type {ReactElement} from 'react';
+import {type PropsWithChildren, type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -12,10 +12,13 @@ import type {IconName} from '../../styles/icons';
 import {BAR_HEIGHT, TYPE, useColors} from '../../styles/theme';
 import type {TabParams} from '../../types/navigation';
 import {Icon} from '../Controls/Icon';
-import {AccountsScreen} from './Accounts/AccountsScreen';
-import {ActivityScreen} from './Activity/ActivityScreen';
 import {AutomationsScreen} from './Automations/AutomationsScreen';
-import {SettingsScreen} from './Settings/SettingsScreen';
+import {deferred, loadLaterScreens} from './deferred';
+
+const ActivityScreen = deferred(later => later.ActivityScreen);
+const AccountsScreen = deferred(later => later.AccountsScreen);
+const SettingsScreen = deferred(later => later.SettingsScreen);
+const GestureRoot = deferred(later => later.GestureHandlerRootView);
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -26,6 +29,10 @@ const tab = (icon: IconName, title: string): BottomTabNavigationOptions => ({
   ),
 });
 
+const withGestures = ({children}: PropsWithChildren): ReactElement => (
+  <GestureRoot>{children}</GestureRoot>
+);
+
 /** The standing frame of the signed-in app. */
 export const Tabs = (): ReactElement => {
   const {t} = useTranslation();
@@ -33,6 +40,10 @@ export const Tabs = (): ReactElement => {
   const insets = useSafeAreaInsets();
   useDeviceSync();
   useOutsideOpenings();
+  useEffect(() => {
+    // The first screen is up. The others should now open without a wait.
+    loadLaterScreens();
+  }, []);
   return (
     <Tab.Navigator
       screenOptions={{
@@ -56,6 +67,7 @@ export const Tabs = (): ReactElement => {
       <Tab.Screen
         name="Accounts"
         component={AccountsScreen}
+        layout={withGestures}
         options={tab('accounts', t('tabs.accounts'))}
       />
       <Tab.Screen

@@ -1,19 +1,23 @@
 import type {ServerEvents} from '@replywren/contract';
-import {io, type Socket} from 'socket.io-client';
+import type {Socket} from 'socket.io-client';
 import type {Realtime} from '../../types/services';
 
 export const createRealtime = (apiUrl: string): Realtime => ({
   listen: (token, listeners) => {
-    const socket: Socket<ServerEvents> = io(apiUrl, {
-      auth: {token},
-      transports: ['websocket', 'polling'],
-      tryAllTransports: true,
+    // Loaded here, so that the first screen does not wait for it.
+    const opening = import('socket.io-client').then(({io}) => {
+      const socket: Socket<ServerEvents> = io(apiUrl, {
+        auth: {token},
+        transports: ['websocket', 'polling'],
+        tryAllTransports: true,
+      });
+      return socket
+        .on('connect', listeners.connect)
+        .on('reply:event', listeners['reply:event'])
+        .on('account:status', listeners['account:status']);
     });
-    socket.on('connect', listeners.connect);
-    socket.on('reply:event', listeners['reply:event']);
-    socket.on('account:status', listeners['account:status']);
     return () => {
-      socket.disconnect();
+      opening.then(socket => socket.disconnect());
     };
   },
 });

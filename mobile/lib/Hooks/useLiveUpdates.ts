@@ -1,4 +1,5 @@
 import type {ReplyEvent} from '@replywren/contract';
+import {useIsRestoring} from '@tanstack/react-query';
 import {createContext, useEffect, useEffectEvent, useState} from 'react';
 import type {EventChanges} from '../Helpers/eventPages';
 import {throttle} from '../Helpers/throttle';
@@ -20,11 +21,13 @@ export const AudienceContext = createContext<Audience | null>(null);
 export const useLiveUpdates = (): Audience => {
   const {realtime} = useServices();
   const {token} = useSession();
+  const restoring = useIsRestoring();
   const invalidate = useInvalidate();
   const [audience] = useState<Audience>(() => new Set());
 
   useEffect(() => {
-    if (token === null) {
+    // The offline copy goes on screen first.
+    if (token === null || restoring) {
       return;
     }
     let batch = new Map<string, ReplyEvent>();
@@ -59,7 +62,7 @@ export const useLiveUpdates = (): Audience => {
       announce.stop();
       recount.stop();
     };
-  }, [audience, invalidate, realtime, token]);
+  }, [audience, invalidate, realtime, restoring, token]);
 
   return audience;
 };
