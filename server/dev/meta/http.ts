@@ -1,7 +1,7 @@
 import {randomBytes} from 'node:crypto';
 import type {IncomingMessage} from 'node:http';
 import {text} from 'node:stream/consumers';
-import {stringify} from 'lossless-json';
+import {JSONStringify} from 'json-with-bigint';
 import {type GraphError, Refusal} from './errors';
 
 /** Graph takes a parameter from the query, a form or a JSON body alike. */
@@ -59,7 +59,7 @@ export const readRequest = async (
 };
 
 /** A bigint goes out as a bare JSON number, as some of Meta's ids do. */
-export const toJson = (value: unknown): string => stringify(value) ?? '';
+export const toJson = (value: unknown): string => JSONStringify(value) ?? '';
 
 export const jsonReply = (value: unknown, status = 200): Reply => ({
   status,

@@ -1,24 +1,16 @@
 import type {Page} from '@replywren/contract';
-import {parse, type ParseOptions} from 'lossless-json';
+import {JSONParse} from 'json-with-bigint';
 import * as z from 'zod/mini';
 import {SECOND} from '../Helpers/time';
 
 /** Reads one of Meta's wire forms into a value of ours. */
 export type Shape<Value> = z.ZodMiniType<Value>;
 
-const LOSSLESS: ParseOptions = {
-  // Some ids are bare numbers past 2^53, which JSON.parse would round.
-  parseNumber: digits => {
-    const number = Number(digits);
-    return number > Number.MAX_SAFE_INTEGER ? digits : number;
-  },
-  onDuplicateKey: ({newValue}) => newValue,
-};
-
 /** Undefined when the bytes are not JSON. */
 export const parseJson = (bytes: Buffer | string): unknown => {
   try {
-    return parse(bytes.toString(), null, LOSSLESS);
+    // Some ids are bare numbers past 2^53, which JSON.parse would round.
+    return JSONParse(bytes.toString());
   } catch {
     return undefined;
   }
@@ -39,7 +31,7 @@ export const readable = <Item>(item: Shape<Item>): Shape<Item[]> =>
 
 export const metaId: Shape<string> = z.union([
   z.string().check(z.regex(/^[!-~]+$/)),
-  mapped(z.int(), number => String(number)),
+  mapped(z.union([z.int(), z.bigint()]), number => String(number)),
 ]);
 
 export const withId = z.object({id: metaId});
