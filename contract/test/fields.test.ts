@@ -31,6 +31,7 @@ test.each([
   'https://shop..example',
   'https://ana@shop.example',
   'https://192.168.0.1',
+  'wa.me/1?text={price}',
 ])('%j is not a link', typed => {
   expect(linkField.safeParse(typed).error?.issues).toMatchObject([
     {message: 'invalid_link'},
