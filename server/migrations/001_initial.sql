@@ -173,13 +173,14 @@ CREATE TABLE events (
   clicks INTEGER,
   UNIQUE (comment_key, account_id)
 ) STRICT;
--- Wide on purpose: filters, search and insights read one user's part and no row.
+-- Wide on purpose: search and insights read one user's part and no row.
 -- Queued events stand apart, so that a reply writes to that part only once.
 CREATE INDEX events_by_user ON events (
   user_id, status, seq, automation_id, handle_key, created_at, sent_at,
   prompted_at, clicks, failure_code, post_key, matched_word
 ) WHERE status != 'queued';
 CREATE INDEX events_queued ON events (user_id, seq, automation_id, handle_key) WHERE status = 'queued';
+CREATE INDEX events_by_automation ON events (automation_id, status) WHERE status != 'queued';
 CREATE INDEX events_by_commenter ON events (commenter_id, post_key) WHERE NOT is_repeat;
 CREATE INDEX events_by_public_reply ON events (public_reply_key) WHERE public_reply_key IS NOT NULL;
 CREATE INDEX events_listed ON events (user_id, seq, listed_from, listed_until, automation_id)

@@ -21,7 +21,7 @@ import {
 } from '../lib/Services/log/waitingList';
 import {answer} from './respond';
 
-export const sendCsv = (
+export const sendCsv = async (
   context: Context,
   response: Response,
   userId: string,

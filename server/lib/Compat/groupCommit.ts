@@ -1,7 +1,7 @@
 import type {Database as Connection} from 'better-sqlite3';
 
 /** A transaction takes no more writes after this long, so that others get a turn. */
-const TRANSACTION_BUDGET_MS = 25;
+const TRANSACTION_BUDGET_MS = 15;
 
 interface Write {
   work: () => unknown;

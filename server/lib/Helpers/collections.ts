@@ -28,3 +28,10 @@ export const visitEach = async <Item>(
   };
   await Promise.all(Array.from({length: atOnce}, work));
 };
+
+/** How often each value occurs, the commonest first. */
+export const countEach = <Value>(values: Value[]): Map<Value, number> => {
+  const counts = new Map<Value, number>();
+  values.forEach(value => counts.set(value, (counts.get(value) ?? 0) + 1));
+  return new Map([...counts].sort(([, a], [, b]) => b - a));
+};

@@ -9,8 +9,11 @@ import type {EventRecord} from '../../types/records';
 import type {Database} from '../Compat/database';
 import {OTHERS_OF_USER, QUEUED_OF_USER, SELECT_EVENTS} from './events';
 
-const runOf = (status: EventStatus): string => `
-  SELECT seq FROM ${status === 'queued' ? QUEUED_OF_USER : `${OTHERS_OF_USER} AND status = '${status}'`}
+const OTHERS_OF_AUTOMATION = `events INDEXED BY events_by_automation
+  WHERE automation_id = @automationId AND status != 'queued'`;
+
+const runOf = (status: EventStatus, others: string): string => `
+  SELECT seq FROM ${status === 'queued' ? QUEUED_OF_USER : `${others} AND status = '${status}'`}
     AND seq < @cursor
     AND (@automationId IS NULL OR automation_id = @automationId)
     AND (@search = '' OR instr(handle_key, @search))`;
@@ -23,9 +26,12 @@ export const listEvents = (
   {cursor, limit}: PageQuery,
 ): EventRecord[] => {
   const statuses = status ? [status] : EVENT_STATUSES;
+  const others =
+    automationId && !search ? OTHERS_OF_AUTOMATION : OTHERS_OF_USER;
+  const runs = statuses.map(each => runOf(each, others));
   return db.all(
-    `${SELECT_EVENTS} WHERE seq IN (
-       ${statuses.map(runOf).join(' UNION ALL ')} ORDER BY seq DESC LIMIT @limit
+    `${SELECT_EVENTS} WHERE user_id = @userId AND seq IN (
+       ${runs.join(' UNION ALL ')} ORDER BY seq DESC LIMIT @limit
      ) ORDER BY seq DESC`,
     {
       userId,

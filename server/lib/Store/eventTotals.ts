@@ -1,6 +1,5 @@
 import type {Insights} from '@replywren/contract';
 import type {Database} from '../Compat/database';
-import {DAY} from '../Helpers/time';
 import {OTHERS_OF_USER} from './events';
 
 export interface TotalsRange {
@@ -10,42 +9,30 @@ export interface TotalsRange {
   since: number;
 }
 
-const TOP = 5;
 const EVENTS = `${OTHERS_OF_USER}
   AND (@automationId IS NULL OR automation_id = @automationId)`;
-const SENT = `${EVENTS} AND status = 'sent' AND sent_at >= @since`;
 
-/** `day` counts from 0 at the start of the range. */
-export const countSentByDay = (
+/** One list for each field, in the same order. */
+export interface SentColumns {
+  seqs: number[];
+  times: number[];
+  postKeys: string[];
+  words: string[];
+}
+
+/** Read whole and counted by the caller, since SQLite would sort them for each grouping. */
+export const readSentColumns = (
   db: Database,
   range: TotalsRange,
-): {day: number; sent: number}[] =>
-  db.all(
-    `SELECT CAST((sent_at - @since) / ${DAY} AS INTEGER) AS day, count(*) AS sent
-     FROM ${SENT} GROUP BY day`,
-    range,
-  );
-
-export const listTopPosts = (
-  db: Database,
-  range: TotalsRange,
-): Insights['topPosts'] =>
-  db.all(
-    `SELECT account_id AS accountId, post_id AS postId, sent FROM (
-       SELECT max(seq) AS seq, count(*) AS sent FROM ${SENT}
-       GROUP BY post_key ORDER BY sent DESC LIMIT ${TOP}
-     ) JOIN events USING (seq) ORDER BY sent DESC`,
-    range,
-  );
-
-export const listTopWords = (
-  db: Database,
-  range: TotalsRange,
-): Insights['topWords'] =>
-  db.all(
-    `SELECT matched_word AS word, count(*) AS sent FROM ${SENT}
-     GROUP BY word COLLATE NOCASE ORDER BY sent DESC LIMIT ${TOP}`,
-    range,
+): SentColumns =>
+  JSON.parse(
+    db.value(
+      `SELECT json_object(
+         'seqs', json_group_array(seq), 'times', json_group_array(sent_at),
+         'postKeys', json_group_array(post_key), 'words', json_group_array(matched_word)
+       ) FROM ${EVENTS} AND status = 'sent' AND sent_at >= @since`,
+      range,
+    ),
   );
 
 export const countFailures = (

@@ -1,26 +1,40 @@
 import {setImmediate} from 'node:timers/promises';
 import type {Insights, InsightsQuery} from '@replywren/contract';
-import type {Database} from '../../Compat/database';
+import {countEach} from '../../Helpers/collections';
 import {DAY, MINUTE, toIso} from '../../Helpers/time';
+import {findEvent} from '../../Store/events';
 import {
   countFailures,
   countResponses,
-  countSentByDay,
-  listTopPosts,
-  listTopWords,
-  type TotalsRange,
+  readSentColumns,
+  type SentColumns,
 } from '../../Store/eventTotals';
 import {ownAutomation} from '../automations/automations';
 import type {Context} from '../context';
+
+const commonest = (values: string[]): [string, number][] =>
+  [...countEach(values)].slice(0, 5);
+
+const topPosts = (
+  {db}: Context,
+  {seqs, postKeys}: SentColumns,
+): Insights['topPosts'] =>
+  commonest(postKeys).flatMap(([key, sent]) => {
+    const latest = findEvent(db, seqs[postKeys.lastIndexOf(key)] ?? null);
+    return latest
+      ? {accountId: latest.accountId, postId: latest.postId, sent}
+      : [];
+  });
 
 export const readInsights = async (
   context: Context,
   userId: string,
   query: InsightsQuery,
 ): Promise<Insights> => {
+  const {db, clock} = context;
   const offset = query.utcOffset * MINUTE;
-  const firstDay =
-    Math.floor((context.clock.now() + offset) / DAY) - query.days + 1;
+  const dayOf = (time: number): number => Math.floor((time + offset) / DAY);
+  const firstDay = dayOf(clock.now()) - query.days + 1;
   const range = {
     userId,
     automationId: query.automationId
@@ -28,25 +42,26 @@ export const readInsights = async (
       : null,
     since: firstDay * DAY - offset,
   };
-  // Each total scans the user's log, so replies get a turn between them.
-  const total = async <Value>(
-    read: (db: Database, range: TotalsRange) => Value,
-  ): Promise<Value> => {
-    await setImmediate();
-    return read(context.db, range);
-  };
 
-  const sentByDay = await total(countSentByDay);
-  const {prompted, followed, ...clicks} = await total(countResponses);
+  const failures = countFailures(db, range);
+  const {prompted, followed, ...clicks} = countResponses(db, range);
+  // A long log takes a while to scan, so replies get a turn in between.
+  await setImmediate();
+  const sent = readSentColumns(db, range);
+  await setImmediate();
+
+  const sentByDay = countEach(sent.times.map(dayOf));
   return {
-    sent: sentByDay.reduce((sum, {sent}) => sum + sent, 0),
+    sent: sent.seqs.length,
     days: Array.from({length: query.days}, (_, index) => ({
       date: toIso((firstDay + index) * DAY).slice(0, 10),
-      sent: sentByDay.find(({day}) => day === index)?.sent ?? 0,
+      sent: sentByDay.get(firstDay + index) ?? 0,
     })),
-    topPosts: await total(listTopPosts),
-    topWords: await total(listTopWords),
-    failures: await total(countFailures),
+    topPosts: topPosts(context, sent),
+    topWords: commonest(sent.words.map(word => word.toLowerCase())).map(
+      ([word, count]) => ({word, sent: count}),
+    ),
+    failures,
     follows: {prompted, followed},
     clicks,
   };

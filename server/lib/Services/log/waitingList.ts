@@ -11,7 +11,7 @@ import type {Context} from '../context';
 import {requeueEvent} from '../intake/queueing';
 import {readPage} from './eventLog';
 
-const EVENTS_PER_WRITE = 250;
+const EVENTS_PER_WRITE = 100;
 
 const canAnswerNow = (
   {db}: Context,

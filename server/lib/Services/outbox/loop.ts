@@ -60,7 +60,11 @@ export const createOutbox = (
     jobId: number,
     call: () => Promise<Settle>,
   ): Promise<void> => {
-    const settle = await call();
+    // Calls end in a value. One that throws leaves its job claimed until a restart.
+    const settle = await call().catch((error: unknown) => {
+      failingSince.set(call, clock.now());
+      throw error;
+    });
     queue.callsInFlight -= 1;
     writeUntilDone(() => {
       // The job is gone if its user or event was erased during the call.
