@@ -57,7 +57,8 @@ export const clippedTexts = (page: Page, fixedLabels: string[] = []) =>
 
     return [
       ...document.querySelectorAll(
-        'body :not(textarea, [aria-hidden="true"] *)',
+        // A chip is in view, though hidden in favour of its target's label.
+        'body :not(textarea, [aria-hidden="true"]:not([data-testid="chip-container"]) *)',
       ),
     ]
       .filter(element => element.checkVisibility({opacityProperty: true}))

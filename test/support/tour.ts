@@ -94,7 +94,7 @@ export async function* tour(page: Page, sandbox: Sandbox, language: Language) {
 
   await openTab('activity');
   yield showing('Activity', `@${LONG_HANDLE}`);
-  await tapRow('activity:filter.automation');
+  await phone.tap(new RegExp(`^${t('activity:filter.automation')}:`));
   yield showing('Activity filter', t('activity:filter.allAutomations'));
   await close();
   await phone.reply('@layla').click();
@@ -121,7 +121,7 @@ export async function* tour(page: Page, sandbox: Sandbox, language: Language) {
   await phone.text(LONG_NAME).click();
   await phone.find('switch', t('editor:follow.toggle')).click();
   yield showing('Editor', t('editor:clicks.toggle'));
-  await tapRow('editor:posts.selected');
+  await phone.find('radio', t('editor:posts.selected')).click();
   await phone.find('checkbox', /Nesting bowls/).click();
   yield 'Post picker';
   await tap('done');

@@ -1,5 +1,6 @@
-import type {ReactElement} from 'react';
-import {StyleSheet, View, type ViewProps} from 'react-native';
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, type ViewProps} from 'react-native';
+import {Card as PaperCard} from 'react-native-paper';
 import {RADIUS, SPACE, useColors} from '../../styles/theme';
 
 interface CardProps extends ViewProps {
@@ -7,22 +8,28 @@ interface CardProps extends ViewProps {
   flush?: boolean;
 }
 
+/** Paper clones each child with props of its own, which a fragment refuses. */
+const Contents = ({children}: ViewProps): ReactNode => children;
+
 export const Card = ({
   flush = false,
   style,
+  children,
   ...props
 }: CardProps): ReactElement => {
   const colors = useColors();
   return (
-    <View
+    <PaperCard
       {...props}
+      mode="contained"
+      contentStyle={!flush && styles.padded}
       style={[
         styles.card,
         {backgroundColor: colors.card, borderColor: colors.rule},
-        !flush && styles.padded,
         style,
-      ]}
-    />
+      ]}>
+      <Contents>{children}</Contents>
+    </PaperCard>
   );
 };
 

@@ -1,10 +1,12 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {Chip as PaperChip} from 'react-native-paper';
 import type {IconName} from '../../styles/icons';
-import {RADIUS, SPACE, useColors} from '../../styles/theme';
-import {AppText} from './AppText';
+import {type ColorName, RADIUS, SPACE, useColors} from '../../styles/theme';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
+
+const TRAILING_ICON = 12;
 
 interface ChipProps {
   label: string;
@@ -18,7 +20,14 @@ interface ChipProps {
   accessibilityLabel?: string;
 }
 
-/** Paper's chip is 32 high with a smaller cross; all of this one is a target. */
+const drawing = (name: IconName, color: ColorName) => (): ReactElement => (
+  <Icon name={name} size={16} color={color} />
+);
+
+/**
+ * Paper's chip inside one thumb-sized target. On its own it is too low, its
+ * cross is smaller still, and it cannot tell a screen reader that it is checked.
+ */
 export const Chip = ({
   label,
   onPress,
@@ -42,33 +51,46 @@ export const Chip = ({
       disabled={disabled}
       onPress={() => onPress()}
       style={styles.target}>
-      <View style={[styles.chip, fill]}>
-        {icon && <Icon name={icon} size={16} color={ink} />}
-        <AppText
-          variant="small"
-          bold
-          color={ink}
-          numberOfLines={1}
-          style={styles.label}>
-          {label}
-        </AppText>
-        {trailingIcon && <Icon name={trailingIcon} size={12} color={ink} />}
-      </View>
+      <PaperChip
+        mode="outlined"
+        accessibilityRole="none"
+        aria-hidden
+        icon={icon && drawing(icon, ink)}
+        style={[styles.chip, fill]}
+        textStyle={[
+          styles.label,
+          {color: colors[ink]},
+          icon && styles.afterIcon,
+          trailingIcon && styles.beforeIcon,
+        ]}>
+        {label}
+      </PaperChip>
+      {trailingIcon && (
+        <View style={styles.trailing}>
+          <Icon name={trailingIcon} size={TRAILING_ICON} color={ink} />
+        </View>
+      )}
     </Touchable>
   );
 };
 
 const styles = StyleSheet.create({
-  target: {justifyContent: 'center', maxWidth: '100%', flexShrink: 1},
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
+  target: {
     justifyContent: 'center',
-    gap: SPACE.xs,
-    minHeight: 36,
-    paddingHorizontal: SPACE.sm,
-    borderWidth: 1,
-    borderRadius: RADIUS.card,
+    maxWidth: '100%',
+    flexShrink: 1,
+    paddingVertical: 4,
   },
-  label: {flexShrink: 1},
+  chip: {borderRadius: RADIUS.card},
+  label: {
+    marginVertical: 7,
+    marginLeft: SPACE.sm,
+    marginRight: SPACE.sm,
+    fontFamily: 'System',
+    fontWeight: '600',
+    letterSpacing: 0,
+  },
+  afterIcon: {marginLeft: SPACE.xs},
+  beforeIcon: {marginRight: SPACE.xs + TRAILING_ICON + SPACE.sm},
+  trailing: {position: 'absolute', right: SPACE.sm},
 });

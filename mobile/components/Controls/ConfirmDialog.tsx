@@ -1,8 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
+import {Dialog} from 'react-native-paper';
 import {useErrorText} from '../../lib/Hooks/useErrorText';
-import {SPACE} from '../../styles/theme';
+import {SPACE, TYPE} from '../../styles/theme';
 import {AppText} from './AppText';
 import {Banner} from './Banner';
 import {Button, type ButtonProps} from './Button';
@@ -32,35 +33,45 @@ export const ConfirmDialog = ({
   const errorText = useErrorText();
   return (
     <Overlay label={title} onClose={onCancel}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}>
-        <AppText role="heading" variant="row">
-          {title}
-        </AppText>
-        <AppText color="textSecondary">{text}</AppText>
-        {children}
-        {error && <Banner tint="danger" text={errorText(error)} />}
-        <View style={styles.actions}>
-          <Button
-            kind="text"
-            label={cancelLabel ?? t('cancel')}
-            onPress={onCancel}
-          />
-          <Button {...confirm} style={styles.confirm} />
-        </View>
-      </ScrollView>
+      {card => (
+        <Dialog visible onDismiss={onCancel} style={card}>
+          {/* All of it scrolls, so that it fits over a keyboard with large text. */}
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroller}>
+            <Dialog.Title style={styles.title}>{title}</Dialog.Title>
+            <Dialog.Content style={[styles.part, styles.content]}>
+              <AppText color="textSecondary">{text}</AppText>
+              {children}
+              {error && <Banner tint="danger" text={errorText(error)} />}
+            </Dialog.Content>
+            <Dialog.Actions style={[styles.part, styles.actions]}>
+              <Button
+                kind="text"
+                label={cancelLabel ?? t('cancel')}
+                onPress={onCancel}
+                style={styles.action}
+              />
+              <Button {...confirm} style={styles.action} />
+            </Dialog.Actions>
+          </ScrollView>
+        </Dialog>
+      )}
     </Overlay>
   );
 };
 
 const styles = StyleSheet.create({
-  content: {gap: SPACE.md, padding: SPACE.lg},
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    gap: SPACE.sm,
+  scroller: {marginTop: 0},
+  title: {
+    ...TYPE.row,
+    fontFamily: 'System',
+    marginTop: SPACE.lg,
+    marginBottom: SPACE.md,
+    marginHorizontal: SPACE.lg,
   },
-  confirm: {flexShrink: 1},
+  part: {paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg},
+  content: {gap: SPACE.md},
+  actions: {flexWrap: 'wrap', gap: SPACE.sm},
+  action: {flexShrink: 1, marginRight: 0},
 });

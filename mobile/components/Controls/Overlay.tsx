@@ -1,69 +1,65 @@
-import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
+import {type ReactElement, useEffect} from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
-  Modal as NativeModal,
+  Modal,
+  type StyleProp,
   StyleSheet,
+  useWindowDimensions,
   View,
+  type ViewStyle,
 } from 'react-native';
-import {Modal} from 'react-native-paper';
 import {RADIUS, SPACE, useColors} from '../../styles/theme';
+
+const MAX_WIDTH = 480;
 
 interface OverlayProps {
   label: string;
   onClose: () => void;
-  /** Takes all the height there is, which a virtualised list needs. */
-  tall?: boolean;
-  children: ReactNode;
+  /** A dialog or modal of Paper's, given the look of its card. */
+  children: (card: StyleProp<ViewStyle>) => ReactElement;
 }
 
 /**
- * A card on half-black, shown while it is mounted. It has a native window of
- * its own, because Paper's portal would lie under a full-screen modal on iOS.
+ * A native window over the app, shown while it is mounted. Paper's portal would
+ * lie under a full-screen modal on iOS.
  */
 export const Overlay = ({
   label,
   onClose,
-  tall = false,
   children,
 }: OverlayProps): ReactElement => {
-  const {t} = useTranslation();
   const colors = useColors();
+  // A keyboard that is already up would cover the card: only new ones are avoided.
+  useEffect(() => Keyboard.dismiss(), []);
+  const card = {
+    // Not `maxWidth`: on iOS, Paper gives that to only one of a card's two layers.
+    width: Math.min(useWindowDimensions().width - 2 * SPACE.md, MAX_WIDTH),
+    backgroundColor: colors.card,
+    borderColor: colors.rule,
+  };
   return (
-    <NativeModal
+    <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
       onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={styles.fill}>
-          <Modal
-            visible
-            onDismiss={onClose}
-            overlayAccessibilityLabel={t('dismiss')}
-            style={styles.margins}
-            contentContainerStyle={[
-              styles.card,
-              {backgroundColor: colors.card, borderColor: colors.rule},
-              tall && styles.fill,
-            ]}>
-            {children}
-          </Modal>
-        </View>
+        <View style={styles.fill}>{children([styles.card, card])}</View>
       </KeyboardAvoidingView>
-    </NativeModal>
+    </Modal>
   );
 };
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  margins: {padding: SPACE.md},
   card: {
     alignSelf: 'center',
-    width: '100%',
-    maxWidth: 480,
+    flexShrink: 1,
     maxHeight: '100%',
+    marginHorizontal: 0,
+    marginVertical: SPACE.sm,
     borderWidth: 1,
     borderRadius: RADIUS.card,
   },

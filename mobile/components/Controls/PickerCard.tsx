@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {Divider} from 'react-native-paper';
+import {Divider, Modal} from 'react-native-paper';
 import {SPACE} from '../../styles/theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
@@ -25,35 +25,45 @@ export const PickerCard = ({
 }: PickerCardProps): ReactElement => {
   const {t} = useTranslation();
   return (
-    <Overlay label={title} onClose={onClose} tall={tall}>
-      <View style={styles.header}>
-        <AppText
-          role="heading"
-          variant="row"
-          numberOfLines={2}
-          style={styles.fill}>
-          {title}
-        </AppText>
-        <IconButton icon="close" label={t('close')} onPress={onClose} />
-      </View>
-      <Divider bold />
-      {tall ? (
-        <View style={styles.fill}>{children}</View>
-      ) : (
-        <ScrollView>{children}</ScrollView>
-      )}
-      {footer ? (
-        <>
+    <Overlay label={title} onClose={onClose}>
+      {card => (
+        <Modal
+          visible
+          onDismiss={onClose}
+          overlayAccessibilityLabel={t('dismiss')}
+          contentContainerStyle={[card, tall && styles.tall]}>
+          <View style={styles.header}>
+            <AppText
+              role="heading"
+              variant="row"
+              numberOfLines={2}
+              style={styles.fill}>
+              {title}
+            </AppText>
+            <IconButton icon="close" label={t('close')} onPress={onClose} />
+          </View>
           <Divider bold />
-          <View style={styles.footer}>{footer}</View>
-        </>
-      ) : null}
+          {tall ? (
+            <View style={styles.fill}>{children}</View>
+          ) : (
+            <ScrollView>{children}</ScrollView>
+          )}
+          {footer ? (
+            <>
+              <Divider bold />
+              <View style={styles.footer}>{footer}</View>
+            </>
+          ) : null}
+        </Modal>
+      )}
     </Overlay>
   );
 };
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
+  // Not `flex`, which on iOS would stretch only the card's outer layer.
+  tall: {height: '100%'},
   header: {
     flexDirection: 'row',
     alignItems: 'center',
