@@ -1,9 +1,9 @@
 import type {UseInfiniteQueryResult} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
-import {RetryRow} from './RetryRow';
+import {RetryRow, type RetryRowProps} from './RetryRow';
 import {Spinner} from './Spinner';
 
-interface NextPageProps {
+interface NextPageProps extends Pick<RetryRowProps, 'flush'> {
   query: UseInfiniteQueryResult;
 }
 
@@ -19,11 +19,14 @@ export const loadNextPage = (query: UseInfiniteQueryResult): void => {
 };
 
 /** The foot of a paged list. */
-export const NextPage = ({query}: NextPageProps): ReactElement | null => {
+export const NextPage = ({
+  query,
+  flush,
+}: NextPageProps): ReactElement | null => {
   if (query.isFetchingNextPage) {
     return <Spinner />;
   }
   return query.isFetchNextPageError ? (
-    <RetryRow error={query.error} onRetry={query.fetchNextPage} />
+    <RetryRow flush={flush} error={query.error} onRetry={query.fetchNextPage} />
   ) : null;
 };

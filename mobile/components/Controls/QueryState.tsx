@@ -1,12 +1,13 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ScrollView} from 'react-native';
 import {useOnline} from '../../lib/Hooks/useOnline';
 import {EmptyState} from './EmptyState';
-import {RetryRow} from './RetryRow';
-import {Spinner} from './Spinner';
+import {Loading} from './Loading';
+import {RetryRow, type RetryRowProps} from './RetryRow';
 
-interface QueryStateProps<Data> {
+interface QueryStateProps<Data> extends Pick<RetryRowProps, 'flush'> {
   query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isFetching'> & {
     refetch: () => unknown;
     isFetchNextPageError?: boolean;
@@ -17,6 +18,7 @@ interface QueryStateProps<Data> {
 /** Shows a query's data whenever there is any, and otherwise why there is none. */
 export const QueryState = <Data,>({
   query,
+  flush,
   children,
 }: QueryStateProps<Data>): ReactElement => {
   const {t} = useTranslation();
@@ -26,7 +28,7 @@ export const QueryState = <Data,>({
     query.error &&
     !query.isFetching &&
     !query.isFetchNextPageError ? (
-      <RetryRow error={query.error} onRetry={query.refetch} />
+      <RetryRow flush={flush} error={query.error} onRetry={query.refetch} />
     ) : null;
 
   if (query.data !== undefined) {
@@ -39,12 +41,14 @@ export const QueryState = <Data,>({
   }
   if (!online) {
     return (
-      <EmptyState
-        icon="offline"
-        title={t('offline.emptyTitle')}
-        text={t('offline.emptyText')}
-      />
+      <ScrollView>
+        <EmptyState
+          icon="offline"
+          title={t('offline.emptyTitle')}
+          text={t('offline.emptyText')}
+        />
+      </ScrollView>
     );
   }
-  return retryRow ?? <Spinner />;
+  return retryRow ?? <Loading flush={flush} onRetry={query.refetch} />;
 };

@@ -5,16 +5,22 @@ import {useErrorText} from '../../lib/Hooks/useErrorText';
 import {SPACE} from '../../styles/theme';
 import {Banner} from './Banner';
 
-interface RetryRowProps {
+export interface RetryRowProps {
   error: unknown;
   onRetry: () => void;
+  /** For a place that has its own padding, such as a `Column`. */
+  flush?: boolean;
 }
 
-export const RetryRow = ({error, onRetry}: RetryRowProps): ReactElement => {
+export const RetryRow = ({
+  error,
+  onRetry,
+  flush = false,
+}: RetryRowProps): ReactElement => {
   const {t} = useTranslation();
   const errorText = useErrorText();
   return (
-    <View style={styles.row}>
+    <View style={!flush && styles.row}>
       <Banner
         tint="danger"
         text={errorText(error)}

@@ -21,6 +21,7 @@ import type {
   User,
   WaitingList,
 } from '@replywren/contract';
+import {LONG_WAIT_MS, SHORT_WAIT_MS} from '../Helpers/waits';
 import {createHttp, type HttpOptions} from './http';
 
 interface Paging {
@@ -95,7 +96,7 @@ export const createBackend = (options: HttpOptions): Backend => {
       http('POST', '/auth/code', {data: {email, language}}),
     signIn: (email, code, language) =>
       http('POST', '/auth/session', {data: {email, code, language}}),
-    signOut: () => http('DELETE', '/auth/session'),
+    signOut: () => http('DELETE', '/auth/session', {timeout: SHORT_WAIT_MS}),
 
     getMe: () => http('GET', '/me'),
     setLanguage: language => http('PATCH', '/me', {data: {language}}),
@@ -129,9 +130,13 @@ export const createBackend = (options: HttpOptions): Backend => {
     updateAutomation: (id, data) =>
       http('PATCH', path`/automations/${id}`, {data}),
     deleteAutomation: id => http('DELETE', path`/automations/${id}`),
-    tryComment: data => http('POST', '/automations/try', {data}),
+    tryComment: data =>
+      http('POST', '/automations/try', {data, timeout: SHORT_WAIT_MS}),
+    // The server asks Meta for each watched post's comments.
     listRecentComments: id =>
-      http('GET', path`/automations/${id}/recent-comments`),
+      http('GET', path`/automations/${id}/recent-comments`, {
+        timeout: LONG_WAIT_MS,
+      }),
     answerComments: (id, commentIds) =>
       http('POST', path`/automations/${id}/answer`, {data: {commentIds}}),
 

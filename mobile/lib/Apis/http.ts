@@ -1,9 +1,7 @@
 import {API_ERRORS, type ApiErrorBody} from '@replywren/contract';
-import axios, {AxiosError, type AxiosRequestConfig, type Method} from 'axios';
+import type {AxiosError, AxiosRequestConfig, Method} from 'axios';
 import {BackendError} from '../Helpers/errors';
-
-/** How long a spinner shows before it gives way to a retry row. */
-const TIMEOUT_MS = 15_000;
+import {LONG_WAIT_MS, SHORT_WAIT_MS} from '../Helpers/waits';
 
 export interface HttpOptions {
   apiUrl: string;
@@ -15,15 +13,19 @@ export interface HttpOptions {
 export type Http = <Result>(
   method: Method,
   url: string,
-  request?: Pick<AxiosRequestConfig, 'data' | 'params'>,
+  request?: Pick<AxiosRequestConfig, 'data' | 'params' | 'timeout'>,
 ) => Promise<Result>;
 
 type Failure = AxiosError<Partial<ApiErrorBody> | null>;
 
-const toBackendError = ({response, code}: Failure): BackendError => {
+const toBackendError = (
+  {response, code}: Failure,
+  overdue: boolean,
+): BackendError => {
   if (!response) {
+    // Android reports a time-out as a failure of the network.
     return new BackendError(
-      code === AxiosError.ETIMEDOUT ? 'timeout' : 'unreachable',
+      overdue || code === 'ETIMEDOUT' ? 'timeout' : 'unreachable',
     );
   }
   const error = response.data?.error;
@@ -37,19 +39,23 @@ const toBackendError = ({response, code}: Failure): BackendError => {
 };
 
 export const createHttp = ({apiUrl, token, onError}: HttpOptions): Http => {
-  const client = axios.create({
+  const defaults: AxiosRequestConfig = {
     baseURL: apiUrl,
-    timeout: TIMEOUT_MS,
     headers: token ? {Authorization: `Bearer ${token}`} : {},
     transitional: {clarifyTimeoutError: true},
-  });
-  return (method, url, request) =>
-    client.request({method, url, ...request}).then(
+  };
+  return async (method, url, request = {}) => {
+    // Loaded here, so that the first screen does not wait for it.
+    const {default: axios} = await import('axios');
+    const {timeout = method === 'GET' ? SHORT_WAIT_MS : LONG_WAIT_MS} = request;
+    const deadline = Date.now() + timeout;
+    return axios.request({...defaults, method, url, ...request, timeout}).then(
       response => response.data,
       (failure: Failure) => {
-        const error = toBackendError(failure);
+        const error = toBackendError(failure, Date.now() >= deadline);
         onError(error);
         throw error;
       },
     );
+  };
 };

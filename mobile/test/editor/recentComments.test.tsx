@@ -89,3 +89,21 @@ it('says that the automation is paused, and that only the newest were read', asy
   await screen.findByText(/^This automation is paused/);
   expect(screen.getByText(/These are the newest/)).toBeOnTheScreen();
 });
+
+it('offers a retry after 15 s, and still shows a read that ends later', async () => {
+  let answer = (_comments: unknown) => {};
+  const routes = {[READ]: () => new Promise(resolve => (answer = resolve))};
+  const server = await open('Recent comments', {}, {routes});
+  await screen.findByText(
+    'This is taking longer than usual.',
+    {},
+    {timeout: 30_000, interval: 500},
+  );
+  await press('Try again');
+  await screen.findByLabelText('Loading');
+
+  answer(reading(aComment('one', 'match'))[READ]());
+
+  expect(await screen.findByText('one')).toBeVisible();
+  expect(server.callsTo(READ)).toHaveLength(1);
+});
