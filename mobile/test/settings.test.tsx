@@ -68,6 +68,44 @@ test.each([
   expect(server.callsTo('DELETE /auth/session')).toHaveLength(1);
 });
 
+describe('signing out of a phone that gets pushes, with the server out of reach', () => {
+  const trySigningOut = async () => {
+    const app = await renderApp({
+      automations: [anAutomation({notify: true})],
+      services: {push: createPush('granted')},
+      routes: {
+        [REGISTER]: () => undefined,
+        'DELETE /auth/session': () => NO_ANSWER,
+      },
+    });
+    await openTab('Settings');
+    await screen.findByText('Notifications on');
+    await press(/Sign out/);
+    await screen.findByText(/keeps getting your notifications/);
+    return app;
+  };
+
+  test('keeps the session until the server has been told', async () => {
+    const {sessionStore, server} = await trySigningOut();
+    await press('Stay signed in');
+    expect(sessionStore.token).toBe('session-token');
+
+    server.routes['DELETE /auth/session'] = () => undefined;
+    await press(/ana@example.com/);
+
+    await screen.findByRole('button', {name: 'Sign in'});
+    expect(server.callsTo('DELETE /auth/session')).toHaveLength(2);
+  });
+
+  test('forgets it if the seller insists', async () => {
+    const {sessionStore} = await trySigningOut();
+    await press('Sign out anyway');
+
+    await screen.findByRole('button', {name: 'Sign in'});
+    expect(sessionStore.token).toBeNull();
+  });
+});
+
 test('deleting the account takes the typed word', async () => {
   const {server, sessionStore} = await renderApp({
     routes: {'DELETE /me': () => undefined},

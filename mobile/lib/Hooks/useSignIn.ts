@@ -1,6 +1,8 @@
 import {useMutation} from '@tanstack/react-query';
 import type {Action} from '../../types/action';
+import {errorCodeOf} from '../Helpers/errors';
 import {useLanguage} from './useLanguage';
+import {usePushPermission} from './usePushPermission';
 import {useBackend, useSession} from './useSession';
 
 export const useRequestCode = (): Action<string> => {
@@ -22,8 +24,20 @@ export const useSignIn = (email: string): Action<string> => {
   });
 };
 
-/** The phone forgets the session even when the server cannot be told. */
+/**
+ * Only the server can stop its pushes. So when it cannot be told, a phone that
+ * gets them stays signed in, and any other forgets the session all the same.
+ */
 export const useSignOut = (): Action => {
   const {backend, end} = useSession();
-  return useMutation({mutationFn: backend.signOut, onSettled: end});
+  const {permission} = usePushPermission();
+  return useMutation({
+    mutationFn: () =>
+      backend.signOut().catch((error: Error) => {
+        if (permission === 'granted' && errorCodeOf(error) !== 'unauthorized') {
+          throw error;
+        }
+      }),
+    onSuccess: end,
+  });
 };

@@ -9,6 +9,12 @@ export const settings = {
   },
   support: 'Contact support',
   signOut: 'Sign out',
+  stillNotified: {
+    title: "Couldn't reach Replywren",
+    text: 'If you sign out now, this phone keeps getting your notifications until you turn them off in its settings. Signing out online stops them.',
+    stay: 'Stay signed in',
+    leave: 'Sign out anyway',
+  },
   deletion: {
     action: 'Delete account',
     title: 'Delete your account?',

@@ -11,6 +11,12 @@ export const settings: typeof english = {
   },
   support: 'Contactar con soporte',
   signOut: 'Cerrar sesión',
+  stillNotified: {
+    title: 'No se pudo conectar con Replywren',
+    text: 'Si cierras sesión ahora, este teléfono seguirá recibiendo tus notificaciones hasta que las desactives en sus ajustes. Al cerrar sesión con conexión, se detienen.',
+    stay: 'Mantener la sesión',
+    leave: 'Cerrar de todos modos',
+  },
   deletion: {
     action: 'Eliminar cuenta',
     title: '¿Eliminar tu cuenta?',

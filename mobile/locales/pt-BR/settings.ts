@@ -11,6 +11,12 @@ export const settings: typeof english = {
   },
   support: 'Falar com o suporte',
   signOut: 'Sair',
+  stillNotified: {
+    title: 'Não foi possível acessar o Replywren',
+    text: 'Se você sair agora, este celular continua recebendo as suas notificações até você desativá-las nos ajustes dele. Ao sair com conexão, elas param.',
+    stay: 'Continuar na conta',
+    leave: 'Sair mesmo assim',
+  },
   deletion: {
     action: 'Excluir conta',
     title: 'Excluir sua conta?',

@@ -6,7 +6,6 @@ import {usageFigures} from '../../../lib/Helpers/quota';
 import {useAbout, useOutsideLinks} from '../../../lib/Hooks/useAbout';
 import {useMe} from '../../../lib/Hooks/useMe';
 import {useOnline} from '../../../lib/Hooks/useOnline';
-import {useSignOut} from '../../../lib/Hooks/useSignIn';
 import {version} from '../../../package.json';
 import {AppText} from '../../Controls/AppText';
 import {Card} from '../../Controls/Card';
@@ -15,6 +14,7 @@ import {MenuRow} from '../../Controls/MenuRow';
 import {Screen} from '../../Controls/Screen';
 import {DeletionDialog} from './DeletionDialog';
 import {NotificationsRow} from './NotificationsRow';
+import {SignOutRow} from './SignOutRow';
 
 const HelpCard = (): ReactElement => {
   const {t} = useTranslation(['settings', 'common']);
@@ -58,7 +58,6 @@ export const SettingsScreen = (): ReactElement => {
   const navigation = useNavigation();
   const online = useOnline();
   const me = useMe().data;
-  const signOut = useSignOut();
   const [deleting, setDeleting] = useState(false);
 
   return (
@@ -80,13 +79,7 @@ export const SettingsScreen = (): ReactElement => {
         </Card>
         <HelpCard />
         <Card flush>
-          <MenuRow
-            icon="sign-out"
-            label={t('signOut')}
-            hint={me?.email}
-            disabled={signOut.isPending}
-            onPress={signOut.mutate}
-          />
+          <SignOutRow />
           <Divider bold />
           <MenuRow
             icon="trash"
