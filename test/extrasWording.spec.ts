@@ -57,12 +57,12 @@ test('a comment on a post with no price waits until it has one', async ({
   await expect(playground.messages).toHaveText(['It is $28.']);
 });
 
-for (const [starter, comment, detail, value] of [
-  ['Price', 'How much?', 'Price', '$28'],
-  ['Link', 'Link please', 'Link', 'https://shop.example/mugs'],
-  ['Freebie', 'GUIDE', 'Link', 'https://shop.example/glazes.pdf'],
+for (const [starter, comment, button] of [
+  ['Price', 'How much?', 'See prices'],
+  ['Link', 'Link please', 'Open the link'],
+  ['Freebie', 'GUIDE', 'Get your copy'],
 ] as const) {
-  test(`the ${starter} starter needs only the post's ${detail.toLowerCase()}`, async ({
+  test(`the ${starter} starter asks for one link, then answers on every post`, async ({
     seller,
     playground,
     phone,
@@ -71,13 +71,20 @@ for (const [starter, comment, detail, value] of [
     await playground.open();
     await phone.tap('New automation');
     await phone.tap(`${starter} starter`);
-    await phone.tap('Fill in now');
-    await detailField(phone, /Lagoon mugs/, detail).fill(value);
+    await phone.tap('Save');
+    await expect(phone.field('Button link')).toBeFocused();
+    await phone.field('Button link').fill('shop.example/mugs');
     await phone.saveAutomation();
 
-    await playground.comment(comment);
+    await seller.receiveComment(comment);
+    await seller.receiveComment(comment, {post: 1});
 
-    await expect(playground.messages).toContainText([value]);
+    const links = playground.messages.getByRole('link', {name: button});
+    await expect(links).toHaveCount(2);
+    await expect(links.last()).toHaveAttribute(
+      'href',
+      'https://shop.example/mugs',
+    );
   });
 }
 

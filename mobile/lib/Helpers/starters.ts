@@ -15,7 +15,10 @@ export const starterIn = (
 ): Starter | undefined =>
   STARTERS.find(starter => draft.message === t(`starters.${starter}.message`));
 
-/** A starter's message, and its words unless the seller has chosen their own. */
+/**
+ * A starter's message, words and button, sparing what the seller has written.
+ * The button's one link serves every post, and Save asks for it.
+ */
 export const startFrom = (
   starter: Starter,
   draft: Draft,
@@ -26,8 +29,17 @@ export const startFrom = (
   const hasOwnWords =
     draft.typed.triggerWords !== '' ||
     draft.triggerWords.some(word => !suggested.includes(word));
+  const hasOwnLabel =
+    draft.buttonLabel &&
+    !STARTERS.some(
+      other => draft.buttonLabel === t(`starters.${other}.button`),
+    );
   return {
     message: t(`starters.${starter}.message`),
     triggerWords: hasOwnWords ? draft.triggerWords : wordsFor(starter, t),
+    hasButton: true,
+    buttonLabel: hasOwnLabel
+      ? draft.buttonLabel
+      : t(`starters.${starter}.button`),
   };
 };

@@ -71,18 +71,20 @@ export const editor = {
       label: 'Price',
       words: 'price, how much',
       message:
-        'Hi {name}! This one is {price}. Reply here if you would like to order.',
+        'Hi {name}! These are our prices. Reply here if you would like to order.',
+      button: 'See prices',
     },
     link: {
       label: 'Link',
       words: 'link',
-      message: 'Hi {name}! Here is the link you asked for: {link}',
+      message: 'Hi {name}! Here is the link you asked for.',
+      button: 'Open the link',
     },
     freebie: {
       label: 'Freebie',
       words: 'free, guide',
-      message:
-        'Thanks for your comment, {name}! Here is your free copy: {link}',
+      message: 'Thanks for your comment, {name}! Here is your free copy.',
+      button: 'Get your copy',
     },
   },
   button: {

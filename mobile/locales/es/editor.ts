@@ -74,17 +74,20 @@ export const editor: typeof english = {
       label: 'Precio',
       words: 'precio, cuánto',
       message:
-        '¡Hola, {name}! Cuesta {price}. Responde aquí si quieres pedirlo.',
+        '¡Hola, {name}! Estos son nuestros precios. Responde aquí si quieres hacer un pedido.',
+      button: 'Ver precios',
     },
     link: {
       label: 'Enlace',
       words: 'enlace, link',
-      message: '¡Hola, {name}! Aquí tienes el enlace que pediste: {link}',
+      message: '¡Hola, {name}! Aquí tienes el enlace que pediste.',
+      button: 'Abrir el enlace',
     },
     freebie: {
       label: 'Regalo',
       words: 'gratis, guía',
-      message: '¡Gracias por comentar, {name}! Aquí tienes tu regalo: {link}',
+      message: '¡Gracias por comentar, {name}! Aquí tienes tu regalo.',
+      button: 'Recibir mi regalo',
     },
   },
   button: {

@@ -74,17 +74,20 @@ export const editor: typeof english = {
       label: 'Preço',
       words: 'preço, valor, quanto',
       message:
-        'Oi, {name}! Custa {price}. Responda aqui se quiser fazer o pedido.',
+        'Oi, {name}! Estes são os nossos preços. Responda aqui se quiser fazer o pedido.',
+      button: 'Ver preços',
     },
     link: {
       label: 'Link',
       words: 'link',
-      message: 'Oi, {name}! Aqui está o link que você pediu: {link}',
+      message: 'Oi, {name}! Aqui está o link que você pediu.',
+      button: 'Abrir o link',
     },
     freebie: {
       label: 'Brinde',
       words: 'quero, guia',
-      message: 'Valeu pelo comentário, {name}! Aqui está o seu brinde: {link}',
+      message: 'Valeu pelo comentário, {name}! Aqui está o seu brinde.',
+      button: 'Pegar meu brinde',
     },
   },
   button: {

@@ -61,7 +61,7 @@ describe('the counter', () => {
   });
 });
 
-it("replaces an earlier starter's words, but never the seller's", () => {
+it("replaces an earlier starter's words and button, but never the seller's", () => {
   const t = createI18n('en').getFixedT(null, 'editor');
   const blank = blankDraft([]);
   const started = {...blank, ...startFrom('price', blank, t)};
@@ -70,6 +70,10 @@ it("replaces an earlier starter's words, but never the seller's", () => {
   expect(
     startFrom('link', {...started, triggerWords: ['mug']}, t).triggerWords,
   ).toEqual(['mug']);
+  expect(startFrom('link', started, t).buttonLabel).toBe('Open the link');
+  expect(
+    startFrom('link', {...started, buttonLabel: 'Shop'}, t).buttonLabel,
+  ).toBe('Shop');
 });
 
 it('forgets a post once its last detail is cleared', () => {
