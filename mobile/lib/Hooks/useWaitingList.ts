@@ -14,14 +14,15 @@ import {useInvalidate} from './useInvalidate';
 import {useBackend} from './useSession';
 import {useToast} from './useToast';
 
-export const useWaitingList = (): UseInfiniteQueryResult<
-  InfiniteData<WaitingList>
-> => {
+export const useWaitingList = (
+  {enabled} = {enabled: true},
+): UseInfiniteQueryResult<InfiniteData<WaitingList>> => {
   const backend = useBackend();
   return useInfiniteQuery({
     ...BY_CURSOR,
     queryKey: queryKeys.waitingRows,
     queryFn: ({pageParam}) => backend.getWaitingList({cursor: pageParam}),
+    enabled,
     staleTime: 0,
   });
 };

@@ -4,7 +4,15 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
-import {anAccount, NO_ANSWER, page, press, refusal, type} from '../support';
+import {
+  anAccount,
+  anEvent,
+  NO_ANSWER,
+  page,
+  press,
+  refusal,
+  type,
+} from '../support';
 import {aPost, CHANGE, CREATE, flip, open, POSTS, save} from './support';
 
 const gone = (text: string | RegExp) =>
@@ -254,5 +262,49 @@ describe('posts', () => {
     expect(await screen.findByLabelText('Teapot')).toHaveTextContent(
       /gets too long/,
     );
+  });
+});
+
+describe('"Fill in now"', () => {
+  const newer = [...'abcdefgh'];
+  const priced = {
+    message: 'It is {price}.',
+    postDetails: newer.map(postId => ({postId, price: '$1', link: null})),
+  };
+  const newerPosts = newer.map(id => aPost(id, id));
+  const oldPost = aPost('old', 'Old jug');
+  const waiting = anEvent(1, {
+    postId: 'old',
+    status: 'skipped',
+    failureCode: 'no_details',
+  });
+
+  it.each([
+    ['far down the list', {[POSTS]: () => page([...newerPosts, oldPost])}],
+    [
+      'on a page that is not loaded, where someone waits',
+      {
+        [POSTS]: () => page(newerPosts, 'more'),
+        [`${POSTS}/old`]: () => oldPost,
+        'GET /waiting-list': () => ({
+          ...page([waiting]),
+          total: 1,
+          releasable: 0,
+        }),
+      },
+    ],
+  ])('reaches a post %s', async (_, routes) => {
+    const server = await open('Edit', priced, {routes});
+    await press('Fill in now');
+    const row = within(await screen.findByLabelText('Old jug'));
+    fireEvent.changeText(row.getByLabelText('Price'), '$9');
+    await gone('Fill in now');
+
+    expect(screen.getByLabelText('Old jug')).toBeOnTheScreen();
+    expect((await save(server, CHANGE)).postDetails).toContainEqual({
+      postId: 'old',
+      price: '$9',
+      link: null,
+    });
   });
 });

@@ -21,18 +21,18 @@ export const DetailsList = (): ReactElement => {
   const watchesAll = draft.scope === 'all';
   const [rowCount, setRowCount] = useState(ROWS_AT_ONCE);
 
-  // A post that blocks Save shows wherever it is, and stays while it is fixed.
   const faulty = draft.postDetails.find(
     (_, index) => problems?.[index],
   )?.postId;
+  // The next post to fix shows however far down it is, and stays once fixed.
+  const toFix = faulty ?? lacking[0];
   const [pinned, setPinned] = useState<string[]>([]);
-  if (faulty && !pinned.includes(faulty)) {
-    setPinned([...pinned, faulty]);
+  if (toFix && !pinned.includes(toFix)) {
+    setPinned([...pinned, toFix]);
   }
 
   const shown = [...new Set([...postIds.slice(0, rowCount), ...pinned])];
-  const firstToFix =
-    faulty ?? shown.find(id => lacking.includes(id)) ?? shown.at(-1);
+  const focused = toFix ?? shown.at(-1);
   const hasMore =
     postIds.length > rowCount || (watchesAll && accountPosts.hasNextPage);
   const showMore = (): void => {
@@ -55,11 +55,11 @@ export const DetailsList = (): ReactElement => {
         <DetailsRow
           key={postId}
           postId={postId}
-          focusRef={postId === firstToFix ? field.ref : undefined}
+          focusRef={postId === focused ? field.ref : undefined}
         />
       ))}
       {!faulty && <FieldNote error={error} />}
-      {watchesAll && <NextPage query={accountPosts} />}
+      {watchesAll && <NextPage flush query={accountPosts} />}
       {hasMore && (
         <Button
           kind="outlined"
@@ -70,7 +70,9 @@ export const DetailsList = (): ReactElement => {
     </>
   );
   return account && watchesAll && shown.length === 0 ? (
-    <QueryState query={accountPosts}>{() => rows}</QueryState>
+    <QueryState flush query={accountPosts}>
+      {() => rows}
+    </QueryState>
   ) : (
     rows
   );

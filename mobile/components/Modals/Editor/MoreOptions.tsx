@@ -56,7 +56,9 @@ export const MoreOptions = ({
             name="hasDetails"
             label={t('details.toggle')}
             hint={t('details.hint')}>
-            <DetailsList key={draft.accountId} />
+            <DetailsList
+              key={[draft.accountId, draft.scope, ...fields.postIds].join()}
+            />
           </Option>
           <Divider bold />
           <SwitchRow

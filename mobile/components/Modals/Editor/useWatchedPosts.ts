@@ -1,11 +1,16 @@
 import {neededDetails, type Post} from '@replywren/contract';
 import type {UseInfiniteQueryResult} from '@tanstack/react-query';
+import {rowsOf} from '../../../lib/Helpers/eventPages';
 import {postsLackingDetails} from '../../../lib/Helpers/postDetails';
 import {usePosts} from '../../../lib/Hooks/usePosts';
+import {useWaitingList} from '../../../lib/Hooks/useWaitingList';
 import {useEditing} from './editing';
 
 interface WatchedPosts {
-  /** Latest first: the chosen posts, or for "all posts" those loaded so far. */
+  /**
+   * The chosen posts, latest first. For "all posts": those where someone waits
+   * for a detail, however old, and then those loaded so far.
+   */
   postIds: string[];
   /** Those of them without a price or link that the texts need. */
   lacking: string[];
@@ -16,11 +21,18 @@ export const useWatchedPosts = (): WatchedPosts => {
   const {draft, fields, account} = useEditing();
   const watchesAll = draft.scope === 'all';
   const usesDetails = draft.hasDetails || neededDetails(fields).length > 0;
-  const accountPosts = usePosts(draft.accountId, {
-    enabled: account !== undefined && watchesAll && usesDetails,
-  });
+  const enabled = account !== undefined && watchesAll && usesDetails;
+  const accountPosts = usePosts(draft.accountId, {enabled});
+  const waiting = useWaitingList({enabled}).data;
+  const awaited = (waiting ? rowsOf(waiting) : [])
+    .filter(
+      ({accountId, failureCode}) =>
+        accountId === draft.accountId && failureCode === 'no_details',
+    )
+    .map(({postId}) => postId);
+  const loaded = (accountPosts.data ?? []).map(({id}) => id);
   const postIds = watchesAll
-    ? (accountPosts.data ?? []).map(({id}) => id)
+    ? [...new Set([...awaited, ...loaded])]
     : [...fields.postIds].reverse();
   return {postIds, lacking: postsLackingDetails(fields, postIds), accountPosts};
 };
