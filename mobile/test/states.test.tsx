@@ -9,6 +9,7 @@ import {
   press,
   refusal,
   renderApp,
+  type,
 } from './support';
 
 const offlineCopy = async () => {
@@ -46,6 +47,34 @@ test('a cold start with no server shows the saved copy, read-only, until it is b
   server.setReachable(true);
   await screen.findByText('@buyer2');
   expect(screen.queryByText('Offline')).not.toBeOnTheScreen();
+});
+
+test('offline with nothing saved, a list says so and loads once the server is back', async () => {
+  const {server} = await renderApp({automations: [anAutomation()]});
+  server.setReachable(false);
+
+  expect(await screen.findByText('Nothing saved to show')).toBeVisible();
+  expect(screen.getByText('Offline')).toBeVisible();
+  expect(screen.getByLabelText('New automation')).toBeDisabled();
+
+  server.setReachable(true);
+  expect(await screen.findByText('Mug price')).toBeVisible();
+});
+
+test('a search that finds nobody offers to clear it', async () => {
+  await renderApp({
+    routes: {
+      'GET /events': ({query}) => page(query.search ? [] : [anEvent(1)]),
+    },
+  });
+  await openTab('Activity');
+  await type('Search by name', 'zed');
+
+  expect(await screen.findByText('No replies match')).toBeVisible();
+  await press('Clear filters');
+
+  expect(await screen.findByText('@buyer1')).toBeVisible();
+  expect(screen.getByLabelText('Search by name')).toHaveDisplayValue('');
 });
 
 test('the saved copy holds only the first page of the log', async () => {

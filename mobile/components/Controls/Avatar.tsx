@@ -1,6 +1,7 @@
 import type {AccountChoice} from '@replywren/contract';
 import {type ReactElement, useState} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
+import {useLargeText} from '../../lib/Hooks/useLargeText';
 import {useColors} from '../../styles/theme';
 import {AppText} from './AppText';
 
@@ -13,11 +14,11 @@ interface AvatarProps {
 /** Meta's picture links expire, so the initial is always there to fall back on. */
 export const Avatar = ({
   account: {name, pictureUrl},
-}: AvatarProps): ReactElement => {
+}: AvatarProps): ReactElement | null => {
   const colors = useColors();
   const [brokenUrl, setBrokenUrl] = useState<string>();
   const [initial = ''] = name;
-  return (
+  return useLargeText() ? null : (
     <View aria-hidden style={[styles.disc, {backgroundColor: colors.chosen}]}>
       {pictureUrl && pictureUrl !== brokenUrl ? (
         <Image

@@ -17,7 +17,9 @@ export const OfflineBanner = (): ReactElement | null => {
       <AppText variant="small" bold>
         {t('offline.title')}
       </AppText>
-      <AppText variant="small">{t('offline.text')}</AppText>
+      <AppText variant="small" style={styles.text}>
+        {t('offline.text')}
+      </AppText>
     </View>
   );
 };
@@ -31,4 +33,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
   },
+  text: {flexShrink: 1},
 });

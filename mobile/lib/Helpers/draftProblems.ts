@@ -1,7 +1,7 @@
 import {FIELD_PROBLEMS, type FieldProblem} from '@replywren/contract';
 
 /** The fields that can show a problem, in the editor's order, by where they are. */
-export const FIELDS_BY_PLACE = {
+const FIELDS_BY_PLACE = {
   top: ['accountId', 'postIds'],
   main: [
     'triggerWords',

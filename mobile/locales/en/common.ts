@@ -26,7 +26,7 @@ export const common = {
   },
   offline: {
     title: 'Offline',
-    text: 'This is your last saved copy.',
+    text: 'Editing is off for now.',
     emptyTitle: 'Nothing saved to show',
     emptyText: 'This will load as soon as you are back online.',
   },

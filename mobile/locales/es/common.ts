@@ -27,7 +27,7 @@ export const common: typeof english = {
   },
   offline: {
     title: 'Sin conexión',
-    text: 'Esta es tu última copia.',
+    text: 'Por ahora no puedes editar.',
     emptyTitle: 'No hay nada guardado',
     emptyText: 'Se cargará en cuanto vuelvas a tener conexión.',
   },

@@ -27,7 +27,7 @@ export const common: typeof english = {
   },
   offline: {
     title: 'Sem conexão',
-    text: 'Esta é a sua última cópia.',
+    text: 'Não dá para editar agora.',
     emptyTitle: 'Nada salvo para mostrar',
     emptyText: 'Vai carregar assim que a conexão voltar.',
   },

@@ -17,14 +17,17 @@ import {ToastOutlet} from '../../Controls/Toast';
 import {EmailForm} from './EmailForm';
 import {SampleExchange} from './SampleExchange';
 
-/** On a shorter screen the picture would push the explanation out of view. */
-const HEIGHT_FOR_PICTURE = 630;
+/** On a smaller screen the picture would push the explanation out of view. */
+const ROOM_FOR_PICTURE = {width: 350, height: 630};
 
 export const WelcomeScreen = ({
   navigation,
 }: ScreenProps<'Welcome'>): ReactElement => {
   const {t} = useTranslation('signIn');
-  const {height, fontScale} = useWindowDimensions();
+  const {width, height, fontScale} = useWindowDimensions();
+  const hasRoom =
+    width >= ROOM_FOR_PICTURE.width &&
+    height / fontScale >= ROOM_FOR_PICTURE.height;
   return (
     <SafeAreaView style={styles.fill}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -36,7 +39,7 @@ export const WelcomeScreen = ({
                 Replywren
               </AppText>
             </View>
-            {height / fontScale >= HEIGHT_FOR_PICTURE && <SampleExchange />}
+            {hasRoom && <SampleExchange />}
             <View style={styles.promise}>
               <AppText role="heading" variant="title">
                 {t('headline')}

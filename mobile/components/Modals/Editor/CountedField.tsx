@@ -4,7 +4,7 @@ import type {TextUsage} from '../../../lib/Helpers/textUsage';
 import {TextField, type TextFieldProps} from '../../Controls/TextField';
 import {useEditing} from './editing';
 
-export interface CountedFieldProps extends TextFieldProps {
+interface CountedFieldProps extends TextFieldProps {
   usage: TextUsage;
 }
 

@@ -1,4 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {SPACE} from '../../../styles/theme';
 import {AppText} from '../../Controls/AppText';
 import {ChipRow} from '../../Controls/ChipRow';
 
@@ -10,9 +12,13 @@ interface ShortcutsProps {
 /** Chips under a text box that write into it. */
 export const Shortcuts = ({label, children}: ShortcutsProps): ReactElement => (
   <ChipRow>
-    <AppText variant="small" color="muted" aria-hidden>
+    <AppText variant="small" color="muted" aria-hidden style={styles.label}>
       {label}
     </AppText>
     {children}
   </ChipRow>
 );
+
+const styles = StyleSheet.create({
+  label: {marginRight: SPACE.xs},
+});

@@ -56,7 +56,7 @@ export const InsightsModal = ({
             ))}
           </ChipRow>
         </View>
-        <QueryState query={insights}>
+        <QueryState flush query={insights}>
           {data => <Report insights={data} />}
         </QueryState>
       </Column>

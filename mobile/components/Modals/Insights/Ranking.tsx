@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useFormats} from '../../../lib/Hooks/useLanguage';
 import {type ColorName, SPACE} from '../../../styles/theme';
 import {AppText} from '../../Controls/AppText';
-import {Meter} from './Meter';
+import {Meter} from '../../Controls/Meter';
 import {Panel} from './Panel';
 
 interface RankingProps {

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../Controls/AppText';
-import {Meter} from './Meter';
+import {Meter} from '../../Controls/Meter';
 import {Panel} from './Panel';
 
 interface RateProps {

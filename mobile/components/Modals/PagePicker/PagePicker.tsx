@@ -1,6 +1,7 @@
 import type {AccountChoice} from '@replywren/contract';
 import {type ReactElement, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {toggled} from '../../../lib/Helpers/toggled';
 import {useAccounts} from '../../../lib/Hooks/useAccounts';
 import {Avatar} from '../../Controls/Avatar';
 import {Button} from '../../Controls/Button';
@@ -34,13 +35,6 @@ export const PagePicker = ({
       .filter(id => statuses.get(id) === 'needs_reconnect'),
   );
 
-  const toggle = (id: string): void =>
-    setPicked(
-      picked.includes(id)
-        ? picked.filter(other => other !== id)
-        : [...picked, id],
-    );
-
   return (
     <PickerCard
       title={t('picker.title')}
@@ -66,7 +60,7 @@ export const PagePicker = ({
             label={page.name}
             hint={status && t(`status.${status}`)}
             checked={picked.includes(page.externalId)}
-            onPress={() => toggle(page.externalId)}
+            onPress={() => setPicked(toggled(picked, page.externalId))}
           />
         );
       })}

@@ -21,6 +21,19 @@ export const PlanModal = (): ReactElement => {
   const {billing} = useServices();
   const {writeTo} = useOutsideLinks();
   const about = useAbout().data;
+  const contact = about && (
+    <Card flush>
+      <MenuRow
+        role="link"
+        icon="mail"
+        label={t('contact', {operator: about.operatorName})}
+        hint={about.supportEmail}
+        trailingIcon="external"
+        onPress={() => writeTo(about.supportEmail)}
+      />
+    </Card>
+  );
+
   return (
     <ModalScreen title={t('title')} ground="list">
       <QueryState query={useMe()}>
@@ -29,7 +42,10 @@ export const PlanModal = (): ReactElement => {
             <UsageCard user={me} />
             <WaitingBanner onlyWhenAnswerable />
             {billing ? (
-              <Storefront billing={billing} currentTier={me.tier} />
+              <>
+                <Storefront billing={billing} currentTier={me.tier} />
+                {contact}
+              </>
             ) : (
               <>
                 <Banner
@@ -37,22 +53,11 @@ export const PlanModal = (): ReactElement => {
                   title={t('unavailable.title')}
                   text={t('unavailable.text')}
                 />
+                {contact}
                 {TIERS.map(tier => (
                   <TierCard key={tier} tier={tier} current={tier === me.tier} />
                 ))}
               </>
-            )}
-            {about && (
-              <Card flush>
-                <MenuRow
-                  role="link"
-                  icon="mail"
-                  label={t('contact', {operator: about.operatorName})}
-                  hint={about.supportEmail}
-                  trailingIcon="external"
-                  onPress={() => writeTo(about.supportEmail)}
-                />
-              </Card>
             )}
             <LegalLinks />
           </Column>

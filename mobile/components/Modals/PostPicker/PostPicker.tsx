@@ -2,6 +2,8 @@ import {FlashList} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {toggled} from '../../../lib/Helpers/toggled';
+import {useLargeText} from '../../../lib/Hooks/useLargeText';
 import {usePosts, useReloadPosts} from '../../../lib/Hooks/usePosts';
 import {SPACE} from '../../../styles/theme';
 import {AppText} from '../../Controls/AppText';
@@ -11,8 +13,6 @@ import {loadNextPage, NextPage} from '../../Controls/NextPage';
 import {PickerCard} from '../../Controls/PickerCard';
 import {QueryState} from '../../Controls/QueryState';
 import {PostTile} from './PostTile';
-
-const COLUMNS = 3;
 
 interface PostPickerProps {
   accountId: string;
@@ -29,14 +29,9 @@ export const PostPicker = ({
   onClose,
 }: PostPickerProps): ReactElement => {
   const {t} = useTranslation(['editor', 'common']);
+  const columns = useLargeText() ? 2 : 3;
   const posts = usePosts(accountId);
   const reload = useReloadPosts(accountId);
-  const toggle = (postId: string): void =>
-    onChange(
-      chosen.includes(postId)
-        ? chosen.filter(id => id !== postId)
-        : [...chosen, postId],
-    );
 
   const footer = (
     <View style={styles.footer}>
@@ -64,13 +59,13 @@ export const PostPicker = ({
         {items => (
           <FlashList
             data={items}
-            numColumns={COLUMNS}
+            numColumns={columns}
             keyExtractor={post => post.id}
             renderItem={({item}) => (
               <PostTile
                 post={item}
                 checked={chosen.includes(item.id)}
-                onPress={() => toggle(item.id)}
+                onPress={() => onChange(toggled(chosen, item.id))}
               />
             )}
             onEndReached={() => loadNextPage(posts)}
@@ -101,6 +96,12 @@ export const PostPicker = ({
 
 const styles = StyleSheet.create({
   grid: {padding: SPACE.sm},
-  footer: {flexDirection: 'row', alignItems: 'center', gap: SPACE.xs},
-  count: {flex: 1},
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: SPACE.xs,
+  },
+  count: {flexGrow: 1, flexShrink: 1},
 });

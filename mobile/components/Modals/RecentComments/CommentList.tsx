@@ -7,7 +7,7 @@ import {
 import {FlashList} from '@shopify/flash-list';
 import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {groupByVerdict} from '../../../lib/Helpers/verdictGroups';
 import {wordToAdd} from '../../../lib/Helpers/words';
 import {useAddTriggerWord} from '../../../lib/Hooks/useRecentComments';
@@ -67,11 +67,13 @@ export const CommentList = ({
 
   if (rows.length === 0) {
     return (
-      <EmptyState
-        icon="comments"
-        title={t('empty.title')}
-        text={t('empty.text')}
-      />
+      <ScrollView>
+        <EmptyState
+          icon="comments"
+          title={t('empty.title')}
+          text={t('empty.text')}
+        />
+      </ScrollView>
     );
   }
   return (

@@ -15,10 +15,10 @@ const Fact = ({label, value}: FactProps): ReactElement | null => {
   const colors = useColors();
   return value ? (
     <View accessible style={[styles.fact, {borderColor: colors.rule}]}>
-      <AppText variant="small" color="muted" style={styles.label}>
+      <AppText variant="small" color="muted" style={styles.text}>
         {label}
       </AppText>
-      <AppText variant="small" align="right" selectable style={styles.value}>
+      <AppText variant="small" selectable style={styles.text}>
         {value}
       </AppText>
     </View>
@@ -59,12 +59,14 @@ export const Facts = ({event}: FactsProps): ReactElement => {
 
 const styles = StyleSheet.create({
   facts: {marginTop: SPACE.sm},
+  // A value that does not fit beside its label goes under it.
   fact: {
     flexDirection: 'row',
-    gap: SPACE.md,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.md,
     paddingVertical: SPACE.sm,
     borderTopWidth: 1,
   },
-  label: {maxWidth: '50%'},
-  value: {flex: 1},
+  text: {flexShrink: 1},
 });

@@ -51,12 +51,14 @@ const Reply = ({event}: ReplyProps): ReactElement => {
   const {t} = useTranslation(['activity', 'common']);
   return (
     <Column tabIndex={0}>
-      <View style={styles.commenter}>
-        <Icon name={event.platform} size={20} color="textSecondary" />
-        <AppText variant="row" selectable style={styles.handle}>
-          {displayHandle(event.platform, event.commenterHandle) ||
-            t('common:someone')}
-        </AppText>
+      <View style={[styles.line, styles.heading]}>
+        <View style={[styles.line, styles.shrinks]}>
+          <Icon name={event.platform} size={20} color="textSecondary" />
+          <AppText variant="row" selectable style={styles.shrinks}>
+            {displayHandle(event.platform, event.commenterHandle) ||
+              t('common:someone')}
+          </AppText>
+        </View>
         <StatusTag status={event.status} />
       </View>
       <Advice event={event} />
@@ -89,8 +91,9 @@ export const ReplyModal = ({route}: ScreenProps<'Reply'>): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  commenter: {flexDirection: 'row', alignItems: 'center', gap: SPACE.sm},
-  handle: {flex: 1},
+  line: {flexDirection: 'row', alignItems: 'center', gap: SPACE.sm},
+  heading: {flexWrap: 'wrap', justifyContent: 'space-between'},
+  shrinks: {flexShrink: 1},
   quote: {gap: SPACE.xs},
   theirs: {alignItems: 'flex-start'},
   ours: {alignItems: 'flex-end'},

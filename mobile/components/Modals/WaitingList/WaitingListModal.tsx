@@ -3,7 +3,7 @@ import {FlashList} from '@shopify/flash-list';
 import {differenceInMinutes} from 'date-fns/differenceInMinutes';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Divider} from 'react-native-paper';
 import {rowsOf} from '../../../lib/Helpers/eventPages';
 import {useFormats} from '../../../lib/Hooks/useLanguage';
@@ -17,6 +17,7 @@ import {
 } from '../../../lib/Hooks/useWaitingList';
 import {SPACE} from '../../../styles/theme';
 import {AppText} from '../../Controls/AppText';
+import {Banner} from '../../Controls/Banner';
 import {Button} from '../../Controls/Button';
 import {EmptyState} from '../../Controls/EmptyState';
 import {EventRow} from '../../Controls/EventRow';
@@ -24,31 +25,14 @@ import {ModalScreen} from '../../Controls/ModalScreen';
 import {loadNextPage, NextPage} from '../../Controls/NextPage';
 import {QueryState} from '../../Controls/QueryState';
 
-const ReleaseButton = (): ReactElement => {
-  const {t} = useTranslation('activity');
-  const online = useOnline();
-  const {releasable} = useWaitingCounts();
-  const release = useRelease();
-  return releasable === 0 ? (
-    <AppText variant="small" color="textSecondary" align="center">
-      {t('waiting.blocked')}
-    </AppText>
-  ) : (
-    <Button
-      icon="send"
-      label={t('waiting.release', {count: releasable})}
-      busy={release.isPending}
-      disabled={!online}
-      onPress={release.mutate}
-    />
-  );
-};
-
 export const WaitingListModal = (): ReactElement => {
   const {t} = useTranslation('activity');
   const formats = useFormats();
   const now = useNow();
   const query = useWaitingList();
+  const online = useOnline();
+  const {releasable} = useWaitingCounts();
+  const release = useRelease();
   const pull = usePullToRefresh(() => query.refetch());
   const rows = query.data ? rowsOf(query.data) : [];
 
@@ -57,47 +41,61 @@ export const WaitingListModal = (): ReactElement => {
       duration: formats.duration(differenceInMinutes(reachableUntil, now)),
     });
 
+  const header = (
+    <>
+      <View style={styles.header}>
+        {releasable === 0 && (
+          <Banner tint="warning" text={t('waiting.blocked')} />
+        )}
+        <AppText variant="small" color="textSecondary">
+          {t('waiting.explanation')}
+        </AppText>
+      </View>
+      <Divider bold />
+    </>
+  );
+
   return (
     <ModalScreen
       title={t('waiting.title')}
-      footer={rows.length > 0 && <ReleaseButton />}>
+      footer={
+        rows.length > 0 &&
+        releasable > 0 && (
+          <Button
+            icon="send"
+            label={t('waiting.release', {count: releasable})}
+            busy={release.isPending}
+            disabled={!online}
+            onPress={release.mutate}
+          />
+        )
+      }>
       <QueryState query={query}>
-        {() =>
-          rows.length === 0 ? (
-            <EmptyState
-              icon="check"
-              title={t('waiting.empty.title')}
-              text={t('waiting.empty.text')}
-            />
-          ) : (
-            <FlashList
-              {...pull}
-              data={rows}
-              keyExtractor={event => event.id}
-              renderItem={({item}) => (
-                <EventRow event={item} time={timeLeft(item)} />
-              )}
-              onEndReached={() => loadNextPage(query)}
-              ListHeaderComponent={
-                <>
-                  <AppText
-                    variant="small"
-                    color="textSecondary"
-                    style={styles.explanation}>
-                    {t('waiting.explanation')}
-                  </AppText>
-                  <Divider bold />
-                </>
-              }
-              ListFooterComponent={<NextPage query={query} />}
-            />
-          )
-        }
+        {() => (
+          <FlashList
+            {...pull}
+            data={rows}
+            keyExtractor={event => event.id}
+            renderItem={({item}) => (
+              <EventRow event={item} time={timeLeft(item)} />
+            )}
+            onEndReached={() => loadNextPage(query)}
+            ListHeaderComponent={rows.length > 0 ? header : null}
+            ListEmptyComponent={
+              <EmptyState
+                icon="check"
+                title={t('waiting.empty.title')}
+                text={t('waiting.empty.text')}
+              />
+            }
+            ListFooterComponent={<NextPage query={query} />}
+          />
+        )}
       </QueryState>
     </ModalScreen>
   );
 };
 
 const styles = StyleSheet.create({
-  explanation: {padding: SPACE.md},
+  header: {gap: SPACE.sm, padding: SPACE.md},
 });

@@ -1,22 +1,27 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {type ColorName, RADIUS, useColors} from '../../../styles/theme';
+import {type ColorName, RADIUS, SPACE, useColors} from '../../styles/theme';
 
 interface MeterProps {
   /** From 0 to 1. */
   share: number;
   color?: ColorName;
+  height?: number;
 }
 
 /** Decorative: the number beside it says the same. */
-export const Meter = ({share, color = 'primary'}: MeterProps): ReactElement => {
+export const Meter = ({
+  share,
+  color = 'primary',
+  height = SPACE.xs,
+}: MeterProps): ReactElement => {
   const colors = useColors();
   return (
-    <View style={[styles.bar, {backgroundColor: colors.neutralTint}]}>
+    <View style={[styles.bar, {height, backgroundColor: colors.neutralTint}]}>
       <View
         style={[
           styles.bar,
-          {width: `${100 * share}%`, backgroundColor: colors[color]},
+          {height, width: `${100 * share}%`, backgroundColor: colors[color]},
         ]}
       />
     </View>
@@ -24,5 +29,5 @@ export const Meter = ({share, color = 'primary'}: MeterProps): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  bar: {height: 5, borderRadius: RADIUS.control},
+  bar: {borderRadius: RADIUS.control},
 });
