@@ -19,7 +19,6 @@ import {faEnvelope} from '@fortawesome/free-solid-svg-icons/faEnvelope';
 import {faFeather} from '@fortawesome/free-solid-svg-icons/faFeather';
 import {faFileLines} from '@fortawesome/free-solid-svg-icons/faFileLines';
 import {faGear} from '@fortawesome/free-solid-svg-icons/faGear';
-import {faGift} from '@fortawesome/free-solid-svg-icons/faGift';
 import {faImage} from '@fortawesome/free-solid-svg-icons/faImage';
 import {faLink} from '@fortawesome/free-solid-svg-icons/faLink';
 import {faLinkSlash} from '@fortawesome/free-solid-svg-icons/faLinkSlash';
@@ -57,7 +56,6 @@ export const ICONS = {
   edit: faPen,
   external: faArrowUpRightFromSquare,
   facebook: faFacebook,
-  gift: faGift,
   image: faImage,
   info: faCircleInfo,
   instagram: faInstagram,

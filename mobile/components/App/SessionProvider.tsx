@@ -3,13 +3,14 @@ import {PersistQueryClientProvider} from '@tanstack/react-query-persist-client';
 import {
   type ReactElement,
   type ReactNode,
+  useCallback,
   useEffect,
   useMemo,
   useState,
 } from 'react';
 import {createBackend} from '../../lib/Apis/backend';
 import type {BackendError} from '../../lib/Helpers/errors';
-import {createOfflineCopy} from '../../lib/Hooks/offlineCopy';
+import {createOfflineCopy, type OfflineCopy} from '../../lib/Hooks/offlineCopy';
 import {createQueryClient} from '../../lib/Hooks/queryClient';
 import {useConnectivity} from '../../lib/Hooks/useConnectivity';
 import {useServices} from '../../lib/Hooks/useServices';
@@ -22,19 +23,20 @@ interface SessionProviderProps {
 
 interface SessionScopeProps extends SessionProviderProps {
   token: string | null;
+  offlineCopy: OfflineCopy;
   onTokenChange: (token: string | null) => void;
 }
 
 /** Each token gets a cache of its own, so nothing passes from user to user. */
 const SessionScope = ({
   token,
+  offlineCopy,
   onTokenChange,
   children,
 }: SessionScopeProps): ReactElement => {
   const {apiUrl, sessionStore} = useServices();
   const toast = useToast();
   const [queryClient] = useState(createQueryClient);
-  const [offlineCopy] = useState(createOfflineCopy);
 
   const session = useMemo((): CurrentSession => {
     // A late 401 for this token must not end the session that follows it.
@@ -85,6 +87,11 @@ export const SessionProvider = ({
 }: SessionProviderProps): ReactElement | null => {
   const {sessionStore} = useServices();
   const [token, setToken] = useState<string | null>();
+  const [offlineCopy, setOfflineCopy] = useState(createOfflineCopy);
+  const changeToken = useCallback((next: string | null): void => {
+    setToken(next);
+    setOfflineCopy(createOfflineCopy());
+  }, []);
 
   useEffect(() => {
     // A keychain that cannot be read, as after a restore, means signing in again.
@@ -92,7 +99,11 @@ export const SessionProvider = ({
   }, [sessionStore]);
 
   return token === undefined ? null : (
-    <SessionScope key={token} token={token} onTokenChange={setToken}>
+    <SessionScope
+      key={token}
+      token={token}
+      offlineCopy={offlineCopy}
+      onTokenChange={changeToken}>
       {children}
     </SessionScope>
   );

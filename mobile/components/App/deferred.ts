@@ -5,12 +5,12 @@ type LaterScreens = typeof laterScreens;
 
 let loaded: LaterScreens | undefined;
 
-export const loadLaterScreens = async (): Promise<LaterScreens> =>
+const load = async (): Promise<LaterScreens> =>
   (loaded ??= await import('./laterScreens'));
 
 /**
- * A component whose code is not run at start-up. React's `lazy` would hold a
- * fallback for 300 ms at each first opening, even with the code at hand.
+ * A component whose code is not run at start-up. The first to mount loads them
+ * all, so the rest open at once, where React's `lazy` would suspend for each.
  */
 export const deferred = <Props extends object>(
   pick: (screens: LaterScreens) => ComponentType<Props>,
@@ -19,7 +19,7 @@ export const deferred = <Props extends object>(
     const [screens, setScreens] = useState(loaded);
     useEffect(() => {
       if (!screens) {
-        loadLaterScreens().then(setScreens);
+        load().then(setScreens);
       }
     }, [screens]);
     return screens && createElement(pick(screens), props);

@@ -8,6 +8,7 @@ export {ReplyModal} from '../Modals/Reply/ReplyModal';
 export {WaitingListModal} from '../Modals/WaitingList/WaitingListModal';
 export {AccountsScreen} from './Accounts/AccountsScreen';
 export {ActivityScreen} from './Activity/ActivityScreen';
+export {DeviceSync} from './DeviceSync';
 export {SettingsScreen} from './Settings/SettingsScreen';
 export {CodeScreen} from './SignIn/CodeScreen';
 export {WelcomeScreen} from './SignIn/WelcomeScreen';

@@ -21,8 +21,9 @@ export const AppText = ({
   <Text
     {...props}
     style={[
-      TYPE[variant],
-      {color: useColors()[color], textAlign: align},
+      styles[variant],
+      styles[align],
+      {color: useColors()[color]},
       bold && styles.bold,
       style,
     ]}
@@ -30,5 +31,10 @@ export const AppText = ({
 );
 
 const styles = StyleSheet.create({
+  ...TYPE,
+  left: {textAlign: 'left'},
+  center: {textAlign: 'center'},
+  right: {textAlign: 'right'},
+  auto: {textAlign: 'auto'},
   bold: {fontWeight: '600'},
 });

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {RADIUS, SPACE, type Tint, useColors} from '../../styles/theme';
 import {AppText} from './AppText';
 
@@ -10,11 +10,12 @@ interface TagProps {
 
 /** A tinted label that cannot be pressed, such as a status. */
 export const Tag = ({label, tint}: TagProps): ReactElement => (
-  <View style={[styles.tag, {backgroundColor: useColors()[`${tint}Tint`]}]}>
-    <AppText variant="caption" bold>
-      {label}
-    </AppText>
-  </View>
+  <AppText
+    variant="caption"
+    bold
+    style={[styles.tag, {backgroundColor: useColors()[`${tint}Tint`]}]}>
+    {label}
+  </AppText>
 );
 
 const styles = StyleSheet.create({

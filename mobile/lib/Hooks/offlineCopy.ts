@@ -61,9 +61,13 @@ export const createOfflineCopy = (): OfflineCopy => {
       removeItem: key => storage.removeItem(key),
     },
   });
+  // Read at once, while the keychain is. A damaged copy counts as none.
+  const saved = Promise.resolve(persister.restoreClient()).catch(
+    () => undefined,
+  );
   return {
     persistOptions: {
-      persister,
+      persister: {...persister, restoreClient: () => saved},
       maxAge: Infinity,
       buster: version,
       dehydrateOptions: {

@@ -1,13 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
-import {type Automation, displayHandle} from '@replywren/contract';
+import {
+  type Automation,
+  type ConnectedAccount,
+  displayHandle,
+} from '@replywren/contract';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Divider} from 'react-native-paper';
-import {useAccounts} from '../../../lib/Hooks/useAccounts';
 import {useActiveSwitch} from '../../../lib/Hooks/useAutomations';
-import {useOnline} from '../../../lib/Hooks/useOnline';
-import {SPACE, TOUCH_TARGET} from '../../../styles/theme';
+import {SPACE, TOUCH_TARGET, useColors} from '../../../styles/theme';
 import {AppText} from '../../Controls/AppText';
 import {Card} from '../../Controls/Card';
 import {Icon} from '../../Controls/Icon';
@@ -18,18 +19,25 @@ import {Touchable} from '../../Controls/Touchable';
 
 interface AutomationCardProps {
   automation: Automation;
+  /** Undefined until they have been read. */
+  accounts: ConnectedAccount[] | undefined;
+  online: boolean;
   onOpenMenu: (automation: Automation) => void;
 }
 
 export const AutomationCard = memo(
-  ({automation, onOpenMenu}: AutomationCardProps): ReactElement => {
+  ({
+    automation,
+    accounts,
+    online,
+    onOpenMenu,
+  }: AutomationCardProps): ReactElement => {
     const {id, name, accountId, anyComment, triggerWords, scope, postIds} =
       automation;
     const {t} = useTranslation(['automations', 'common']);
     const navigation = useNavigation();
-    const online = useOnline();
+    const colors = useColors();
     const [active, setActive] = useActiveSwitch(automation);
-    const accounts = useAccounts().data;
     const account = accounts?.find(candidate => candidate.id === accountId);
     const disconnected = accounts !== undefined && !account;
 
@@ -83,8 +91,7 @@ export const AutomationCard = memo(
             onPress={() => onOpenMenu(automation)}
           />
         </View>
-        <Divider bold />
-        <View style={[styles.line, styles.foot]}>
+        <View style={[styles.line, styles.foot, {borderColor: colors.rule}]}>
           <Toggle
             label={t('toggle', {name})}
             value={active}
@@ -116,5 +123,9 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   scope: {maxWidth: '55%'},
   menuButton: {position: 'absolute', top: SPACE.xs, right: SPACE.xs},
-  foot: {paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs},
+  foot: {
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+    borderTopWidth: 1,
+  },
 });

@@ -20,6 +20,9 @@ import {AutomationCard} from './AutomationCard';
 import {AutomationMenu} from './AutomationMenu';
 import {Notices} from './Notices';
 
+const CARDS_IN_VIEW = 4;
+const SCREENFULS_KEPT = 5;
+
 /** A seller who has no account yet starts on Accounts. */
 const useStartOnAccounts = (): void => {
   const navigation = useNavigation();
@@ -76,9 +79,16 @@ export const AutomationsScreen = (): ReactElement => {
           <FlatList
             {...pull}
             data={list}
-            initialNumToRender={4}
+            initialNumToRender={CARDS_IN_VIEW}
+            maxToRenderPerBatch={CARDS_IN_VIEW}
+            windowSize={SCREENFULS_KEPT}
             renderItem={({item}) => (
-              <AutomationCard automation={item} onOpenMenu={setMenuFor} />
+              <AutomationCard
+                automation={item}
+                accounts={accounts}
+                online={online}
+                onOpenMenu={setMenuFor}
+              />
             )}
             ListHeaderComponent={Notices}
             ListEmptyComponent={
