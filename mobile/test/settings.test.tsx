@@ -28,6 +28,24 @@ test('"notify me" asks for permission, and the push token is registered', async 
   );
 });
 
+test('a late reading of the permission does not undo the answer', async () => {
+  let read = (_permission: 'undecided') => {};
+  const {server} = await renderApp({
+    automations: [anAutomation({notify: true})],
+    services: {
+      push: {
+        ...createPush('granted'),
+        getPermission: () => new Promise(resolve => (read = resolve)),
+      },
+    },
+    routes: {[REGISTER]: () => read('undecided')},
+  });
+  await waitFor(() => expect(server.callsTo(REGISTER)).toHaveLength(1));
+  await openTab('Settings');
+
+  expect(await screen.findByText('Notifications on')).toBeVisible();
+});
+
 test("once permission is denied, the row leads to the system's settings", async () => {
   const push = createPush('denied');
   const {links, server} = await renderApp({services: {push}});

@@ -24,6 +24,8 @@ export const usePushPermission = (): PushPermissionState => {
     permission,
     ask: async () => {
       const answer = (await push?.requestPermission()) ?? 'denied';
+      // A reading from before the question may still be on its way.
+      await client.cancelQueries({queryKey: queryKeys.pushPermission});
       client.setQueryData(queryKeys.pushPermission, answer);
       return answer;
     },
