@@ -141,4 +141,9 @@ export async function* tour(page: Page, sandbox: Sandbox, language: Language) {
   await openTab('automations');
   await page.context().setOffline(true);
   yield showing('Automations, offline', new RegExp(t('offline.text')));
+  await openTab('settings');
+  await tapRow('settings:notifications.off');
+  yield showing('Settings, offline', t('settings:notifications.on'));
+  await tapRow('settings:signOut');
+  yield showing('Sign-out dialog', t('settings:stillNotified.title'));
 }
