@@ -43,7 +43,7 @@ export type Wording = Pick<
 >;
 
 /** A message as plain text, with its button's link written out. */
-export const writtenOut = ({text, button}: OutgoingMessage): string =>
+const writtenOut = ({text, button}: OutgoingMessage): string =>
   button?.url ? `${text}\n\n${button.label}: ${button.url}` : text;
 
 export const fitsPlatform = (

@@ -10,7 +10,7 @@ const COMMANDS = [
 ];
 
 /** The browser that `CHROMIUM_PATH` names, or else the first one on `PATH`. */
-export const findChromium = (): string => {
+const findChromium = (): string => {
   const {CHROMIUM_PATH, PATH = ''} = process.env;
   const candidates = CHROMIUM_PATH
     ? [CHROMIUM_PATH]

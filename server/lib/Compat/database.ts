@@ -38,7 +38,7 @@ const connect = (
       PRAGMA synchronous = FULL;
       PRAGMA foreign_keys = ON;
       PRAGMA secure_delete = ON;
-      PRAGMA wal_autocheckpoint = 4000;
+      PRAGMA wal_autocheckpoint = 2000;
       PRAGMA temp_store = MEMORY;
       PRAGMA cache_size = -24000;
     `);

@@ -20,7 +20,7 @@ export const notPaused: Guard = ({context, job, event, automation}) =>
 export const connected: Guard = ({account}) =>
   account.status !== 'connected' && 'reconnect';
 
-export const notMessagedYet: Guard = ({context, event, now}) =>
+const notMessagedYet: Guard = ({context, event, now}) =>
   isRecentReply(findHistory(context.db, event).lastSentAt, now) &&
   'already_replied';
 
@@ -32,7 +32,7 @@ export const detailsSet: Guard = ({automation, event}) =>
   !hasNeededDetails(automation, event.postId) && 'no_details';
 
 /** Sends in flight may yet fail, so a comment held back only by them waits. */
-export const withinQuota: Guard = ({context, user, now}) => {
+const withinQuota: Guard = ({context, user, now}) => {
   const {repliesLeft} = planAt(user, now);
   if (repliesLeft === 0) {
     return 'limit_reached';

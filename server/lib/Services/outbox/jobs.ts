@@ -18,7 +18,7 @@ export type Handler = (context: Context, job: Job) => Step;
 
 export const HANDLED: Step = {kind: 'handled'};
 
-export const LONGEST_RETRY_DELAY = 5 * MINUTE;
+const LONGEST_RETRY_DELAY = 5 * MINUTE;
 export const RETRY_DELAYS = [10 * SECOND, MINUTE, LONGEST_RETRY_DELAY];
 
 /** How long a job waits for its channel before it looks again unprompted. */
