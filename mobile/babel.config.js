@@ -10,4 +10,6 @@ module.exports = {
       {path: path.join(__dirname, '.env'), allowlist: ['API_URL'], quiet: true},
     ],
   ],
+  // Keeps the Paper components that the app does not use out of a release.
+  env: {production: {plugins: ['react-native-paper/babel']}},
 };

@@ -1,9 +1,4 @@
-import {
-  MD3DarkTheme,
-  MD3LightTheme,
-  type MD3Theme,
-  useTheme,
-} from 'react-native-paper';
+import {type MD3Theme, useTheme} from 'react-native-paper';
 
 export const SPACE = {xs: 5, sm: 10, md: 15, lg: 20} as const;
 export const RADIUS = {control: 5, card: 8} as const;
@@ -80,31 +75,46 @@ const DARK: Palette = {
   backdrop: LIGHT.backdrop,
 };
 
-export interface AppTheme extends MD3Theme {
+/** Paper's provider adds its fonts and the rest. */
+export interface AppTheme extends Pick<MD3Theme, 'dark' | 'roundness'> {
   colors: MD3Theme['colors'] & Palette;
 }
 
-/** Fills every Material role that Paper reads, so none of its purple shows. */
-const themeOf = (base: MD3Theme, palette: Palette): AppTheme => ({
-  ...base,
+/**
+ * Fills every Material role, so none of Paper's purple shows. Starting from one
+ * of its own themes would bring all its components into a release.
+ */
+const themeOf = (palette: Palette): AppTheme => ({
+  dark: palette === DARK,
   roundness: RADIUS.control,
   colors: {
-    ...base.colors,
     ...palette,
     primaryContainer: palette.chosen,
     onPrimaryContainer: palette.chosenText,
     secondary: palette.link,
+    onSecondary: palette.onPrimary,
     secondaryContainer: palette.chosen,
     onSecondaryContainer: palette.chosenText,
+    tertiary: palette.link,
+    onTertiary: palette.onPrimary,
+    tertiaryContainer: palette.chosen,
+    onTertiaryContainer: palette.chosenText,
     background: palette.page,
     onBackground: palette.text,
     surface: palette.card,
     onSurface: palette.text,
     surfaceVariant: palette.row,
     onSurfaceVariant: palette.textSecondary,
+    surfaceDisabled: palette.neutralTint,
+    onSurfaceDisabled: palette.edge,
     outline: palette.edge,
     outlineVariant: palette.rule,
     error: palette.danger,
+    onError: palette.onPrimary,
+    errorContainer: palette.dangerTint,
+    onErrorContainer: palette.text,
+    shadow: palette.backdrop,
+    scrim: palette.backdrop,
     inverseSurface: palette.text,
     inverseOnSurface: palette.page,
     inversePrimary: palette.chosen,
@@ -119,7 +129,7 @@ const themeOf = (base: MD3Theme, palette: Palette): AppTheme => ({
   },
 });
 
-export const LIGHT_THEME = themeOf(MD3LightTheme, LIGHT);
-export const DARK_THEME = themeOf(MD3DarkTheme, DARK);
+export const LIGHT_THEME = themeOf(LIGHT);
+export const DARK_THEME = themeOf(DARK);
 
 export const useColors = (): Palette => useTheme<AppTheme>().colors;
