@@ -1,12 +1,22 @@
 import type {Automation} from '@replywren/contract';
-import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import {queryKeys} from './queryKeys';
 import {useSaveAutomation} from './useAutomation';
 import {useBackend} from './useSession';
 import {useToast} from './useToast';
 
-export const useAutomations = (): UseQueryResult<Automation[]> =>
+export const useAutomations = <Data = Automation[]>(
+  options?: Pick<
+    UseQueryOptions<Automation[], Error, Data>,
+    'select' | 'subscribed'
+  >,
+): UseQueryResult<Data> =>
   useQuery({
+    ...options,
     queryKey: queryKeys.automations,
     queryFn: useBackend().listAutomations,
   });

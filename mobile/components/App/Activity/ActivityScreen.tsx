@@ -1,4 +1,5 @@
 import {
+  type Automation,
   EVENT_STATUSES,
   type EventFilters,
   type EventStatus,
@@ -19,12 +20,16 @@ import {IconButton} from '../../Controls/IconButton';
 import {Screen} from '../../Controls/Screen';
 import {TextField} from '../../Controls/TextField';
 import {EventList, type EventListHandle} from './EventList';
-import {FilterChip} from './FilterChip';
+import {FilterChip, type FilterOption} from './FilterChip';
+
+/** Leaves the reply counts out, so that a recount does not redraw the screen. */
+const asOptions = (automations: Automation[]): FilterOption<string>[] =>
+  automations.map(({id, name}) => ({value: id, label: name}));
 
 export const ActivityScreen = (): ReactElement => {
   const {t} = useTranslation(['activity', 'common']);
   const online = useOnline();
-  const automations = useAutomations().data ?? [];
+  const automations = useAutomations({select: asOptions}).data ?? [];
   const exportCsv = useExport();
   const list = useRef<EventListHandle>(null);
   const [typed, setTyped] = useState('');
@@ -34,7 +39,7 @@ export const ActivityScreen = (): ReactElement => {
   const filters: EventFilters = {
     status,
     // The chosen automation may since have been deleted.
-    automationId: automations.find(({id}) => id === automationId)?.id,
+    automationId: automations.find(({value}) => value === automationId)?.value,
     search: useDebounced(typed.trim()) || undefined,
   };
   const clearFilters = (): void => {
@@ -100,10 +105,7 @@ export const ActivityScreen = (): ReactElement => {
           <FilterChip
             title={t('filter.automation')}
             allLabel={t('filter.allAutomations')}
-            options={automations.map(({id, name}) => ({
-              value: id,
-              label: name,
-            }))}
+            options={automations}
             value={filters.automationId}
             onChange={setAutomationId}
           />
@@ -143,5 +145,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.sm,
     paddingBottom: SPACE.xs,
   },
-  chips: {flexDirection: 'row', gap: SPACE.sm},
+  chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm},
 });

@@ -3,10 +3,15 @@ import {Chip} from '../../Controls/Chip';
 import {MenuRow} from '../../Controls/MenuRow';
 import {PickerCard} from '../../Controls/PickerCard';
 
+export interface FilterOption<Value> {
+  value: Value;
+  label: string;
+}
+
 interface FilterChipProps<Value> {
   title: string;
   allLabel: string;
-  options: {value: Value; label: string}[];
+  options: FilterOption<Value>[];
   value: Value | undefined;
   onChange: (value: Value | undefined) => void;
 }

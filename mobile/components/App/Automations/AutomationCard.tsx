@@ -106,7 +106,7 @@ export const AutomationCard = memo(
             variant="small"
             color="muted"
             align="right"
-            style={styles.fill}>
+            style={styles.count}>
             {t('replies', {count: automation.repliesThisMonth})}
           </AppText>
         </View>
@@ -119,11 +119,13 @@ const styles = StyleSheet.create({
   summary: {gap: SPACE.sm, padding: SPACE.md},
   name: {marginRight: TOUCH_TARGET - SPACE.sm},
   words: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs},
-  line: {flexDirection: 'row', alignItems: 'center', gap: SPACE.sm},
+  line: {flexDirection: 'row', alignItems: 'center', columnGap: SPACE.sm},
   fill: {flex: 1},
   scope: {maxWidth: '55%'},
   menuButton: {position: 'absolute', top: SPACE.xs, right: SPACE.xs},
+  count: {flexGrow: 1, flexShrink: 1},
   foot: {
+    flexWrap: 'wrap',
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.xs,
     borderTopWidth: 1,

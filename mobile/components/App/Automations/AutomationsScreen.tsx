@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import type {Automation} from '@replywren/contract';
 import {type ReactElement, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -42,7 +42,8 @@ export const AutomationsScreen = (): ReactElement => {
   const navigation = useNavigation();
   const openAccounts = useOpenAccounts();
   const online = useOnline();
-  const automations = useAutomations();
+  // Reply counts keep changing, and need no redrawing while out of view.
+  const automations = useAutomations({subscribed: useIsFocused()});
   const accounts = useAccounts().data;
   const invalidate = useInvalidate();
   const pull = usePullToRefresh(() =>
