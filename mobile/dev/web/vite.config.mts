@@ -23,11 +23,6 @@ export default defineConfig(({mode}) => ({
   optimizeDeps: {rolldownOptions: {resolve: {extensions}}},
   build: {
     rolldownOptions: {input: [`${root}/index.html`, `${root}/app.html`]},
-    // Under tsx, the code that Vite writes to preload for `import()` throws.
-    modulePreload: {
-      resolveDependencies: (_, files, {hostType}) =>
-        hostType === 'html' ? files : [],
-    },
     // The app is one bundle on a phone too.
     chunkSizeWarningLimit: Infinity,
   },
