@@ -5,7 +5,6 @@ import {
   META_PATH,
 } from '@replywren/contract/dev/playground';
 import {
-  build,
   type CommonServerOptions,
   createLogger,
   createServer,
@@ -71,6 +70,9 @@ export const livePage =
 
 /** Bundles in production mode into that folder, and gives it back. */
 export const buildPage = async (outDir: string): Promise<string> => {
+  // tsx would rewrite a static import of Vite, which copies some of its own
+  // functions into the page.
+  const {build} = await import('vite');
   await build({
     configFile,
     logLevel: 'warn',
