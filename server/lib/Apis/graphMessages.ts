@@ -13,12 +13,14 @@ interface MessagingDialect {
   messagingType?: 'RESPONSE';
 }
 
-const receipt = mapped(
-  z.object({message_id: metaId, recipient_id: maybe(metaId)}),
-  (sent): Receipt => ({
-    id: sent.message_id,
-    recipientId: sent.recipient_id ?? undefined,
-  }),
+const receipt = z.compile(
+  mapped(
+    z.object({message_id: metaId, recipient_id: maybe(metaId)}),
+    (sent): Receipt => ({
+      id: sent.message_id,
+      recipientId: sent.recipient_id ?? undefined,
+    }),
+  ),
 );
 
 const conversations = pageOf(withId);

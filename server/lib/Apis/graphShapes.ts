@@ -1,16 +1,23 @@
 import type {Page} from '@replywren/contract';
-import {JSONParse} from 'json-with-bigint';
 import * as z from 'zod/mini';
 import {SECOND} from '../Helpers/time';
 
 /** Reads one of Meta's wire forms into a value of ours. */
 export type Shape<Value> = z.ZodMiniType<Value>;
 
+const STRING_OR_LONG_INTEGER =
+  /"[^"\\]*(?:\\.[^"\\]*)*"?|(?<![\d.e+-])(\d{16,})(?![\d.e])/gi;
+
+/** Some ids are bare numbers past 2^53, which JSON.parse would round. */
+const quoteLongIntegers = (json: string): string =>
+  json.replace(STRING_OR_LONG_INTEGER, (token, digits) =>
+    digits ? `"${digits}"` : token,
+  );
+
 /** Undefined when the bytes are not JSON. */
 export const parseJson = (bytes: Buffer | string): unknown => {
   try {
-    // Some ids are bare numbers past 2^53, which JSON.parse would round.
-    return JSONParse(bytes.toString());
+    return JSON.parse(quoteLongIntegers(bytes.toString()));
   } catch {
     return undefined;
   }
@@ -31,7 +38,7 @@ export const readable = <Item>(item: Shape<Item>): Shape<Item[]> =>
 
 export const metaId: Shape<string> = z.union([
   z.string().check(z.regex(/^[!-~]+$/)),
-  mapped(z.union([z.int(), z.bigint()]), number => String(number)),
+  mapped(z.int(), number => String(number)),
 ]);
 
 export const withId = z.object({id: metaId});

@@ -7,39 +7,43 @@ import {epochTime, maybe, maybeText, metaId} from './graphShapes';
 /** A comment as one change tells it. Only Facebook says when it was made. */
 type ToldComment = Omit<Comment, 'createdAt'> & {createdAt: number | null};
 
-const instagramChange = z.object({
-  field: z.literal(['comments', 'live_comments']),
-  value: z.object({
-    // Meta documents both names.
-    id: maybe(metaId),
-    comment_id: maybe(metaId),
-    parent_id: maybe(metaId),
-    text: maybeText,
-    from: maybe(
-      z.object({
-        id: maybe(metaId),
-        username: maybeText,
-        self_ig_scoped_id: maybe(metaId),
-      }),
-    ),
-    media: z.object({id: metaId, original_media_id: maybe(metaId)}),
+const instagramChange = z.compile(
+  z.object({
+    field: z.literal(['comments', 'live_comments']),
+    value: z.object({
+      // Meta documents both names.
+      id: maybe(metaId),
+      comment_id: maybe(metaId),
+      parent_id: maybe(metaId),
+      text: maybeText,
+      from: maybe(
+        z.object({
+          id: maybe(metaId),
+          username: maybeText,
+          self_ig_scoped_id: maybe(metaId),
+        }),
+      ),
+      media: z.object({id: metaId, original_media_id: maybe(metaId)}),
+    }),
   }),
-});
+);
 
 // A reaction to a comment has the same verb and a `comment_id` too.
-const feedChange = z.object({
-  field: z.literal('feed'),
-  value: z.object({
-    item: z.literal('comment'),
-    verb: z.literal('add'),
-    comment_id: metaId,
-    post_id: metaId,
-    parent_id: maybe(metaId),
-    message: maybeText,
-    created_time: maybe(epochTime),
-    from: maybe(z.object({id: maybe(metaId), name: maybeText})),
+const feedChange = z.compile(
+  z.object({
+    field: z.literal('feed'),
+    value: z.object({
+      item: z.literal('comment'),
+      verb: z.literal('add'),
+      comment_id: metaId,
+      post_id: metaId,
+      parent_id: maybe(metaId),
+      message: maybeText,
+      created_time: maybe(epochTime),
+      from: maybe(z.object({id: maybe(metaId), name: maybeText})),
+    }),
   }),
-});
+);
 
 const readInstagramComment = (change: unknown): ToldComment | null => {
   const value = instagramChange.safeParse(change).data?.value;

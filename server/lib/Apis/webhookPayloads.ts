@@ -46,10 +46,12 @@ const accountEntry = z.object({
   standby: maybe(readable(messagingEvent)),
 });
 
-const envelope = z.object({
-  object: z.literal(['instagram', 'page']),
-  entry: readable(accountEntry),
-});
+const envelope = z.compile(
+  z.object({
+    object: z.literal(['instagram', 'page']),
+    entry: readable(accountEntry),
+  }),
+);
 
 /** What the items of one entry share. */
 interface Origin {

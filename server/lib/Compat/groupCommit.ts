@@ -2,6 +2,7 @@ import type {Database as Connection} from 'better-sqlite3';
 
 /** A transaction takes no more writes after this long, so that others get a turn. */
 const TRANSACTION_BUDGET_MS = 15;
+const MOST_TURNS_GATHERED = 3;
 
 interface Write {
   work: () => unknown;
@@ -11,8 +12,8 @@ interface Write {
 
 export interface GroupCommit {
   /**
-   * Runs `work` atomically and resolves once it is on disk. The writes of one
-   * event-loop turn share a commit, those asked for during it included.
+   * Runs `work` atomically and resolves once it is on disk. Writes that arrive
+   * together share a commit, those asked for during it included.
    */
   write<Result>(work: () => Result): Promise<Result>;
   /** A write for each item, in order, that takes turns with everyone else's writes. */
@@ -82,15 +83,24 @@ export const createGroupCommit = (connection: Connection): GroupCommit => {
     }
     waiting = waiting.slice(taken);
     if (waiting.length > 0) {
-      setImmediate(commit);
+      setImmediate(gather);
     }
     effects.splice(0).forEach(effect => effect());
+  };
+
+  /** A commit costs much the same for one write or thirty, so it waits while more arrive. */
+  const gather = (seen = 0, turns = 0): void => {
+    if (waiting.length > seen && turns < MOST_TURNS_GATHERED) {
+      setImmediate(gather, waiting.length, turns + 1);
+    } else {
+      commit();
+    }
   };
 
   const write: GroupCommit['write'] = work =>
     new Promise((resolve, reject) => {
       if (waiting.push({work, resolve, reject}) === 1) {
-        setImmediate(commit);
+        setImmediate(gather);
       }
     });
 

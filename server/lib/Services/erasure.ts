@@ -40,7 +40,7 @@ import type {Context} from './context';
 
 // An erasure is marked first and then done in small writes, so it holds up
 // nobody's replies, and the next start finishes one that a crash cut short.
-const EVENTS_PER_WRITE = 200;
+const EVENTS_PER_WRITE = 50;
 
 const eraseEvents = async (
   db: Database,

@@ -17,7 +17,7 @@ import {sweepAccount, type SweepMemory} from './intake/sweep';
 import {CODE_WINDOW} from './users/signIn';
 
 const ACCOUNTS_AT_ONCE = 16;
-const ROWS_PER_WRITE = 2000;
+const ROWS_PER_WRITE = 500;
 
 const visitAccounts = (
   {db, logger, activity}: Context,

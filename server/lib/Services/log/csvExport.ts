@@ -14,7 +14,7 @@ import {readLog} from './eventLog';
 
 export const EXPORT_PATH = '/exports';
 
-const ROWS_PER_TURN = 250;
+const ROWS_PER_TURN = 100;
 
 /** A spreadsheet would run it as a formula, or turn it into a number or a date. */
 const NOT_READ_AS_TEXT =
