@@ -1,3 +1,8 @@
+/* Android's system font. A desktop's own can be far wider than any phone's. */
+@import '@fontsource/roboto/latin-400.css';
+@import '@fontsource/roboto/latin-500.css';
+@import '@fontsource/roboto/latin-700.css';
+
 html,
 body,
 #app {
