@@ -33,7 +33,11 @@ const pressCtrlC = async () => {
   }
 };
 
-test.afterEach(pressCtrlC);
+test.afterEach(async ({page}) => {
+  // The page goes first, since it may still be loading the later screens.
+  await page.close();
+  await pressCtrlC();
+});
 
 test('npm run dev stops on Ctrl-C, and starts again with everything kept', async ({
   page,
